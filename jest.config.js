@@ -1,0 +1,36 @@
+const UNTRANSPILED_PACKAGES = [
+  "react-native",
+  "@react-native",
+  "@react-navigation",
+  "@gorhom",
+  "standard-navigation",
+];
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: "logic",
+      roots: ["<rootDir>/test"],
+      testMatch: ["**/*.test.ts"],
+      setupFilesAfterEnv: ["<rootDir>/test/support/seedPropertyTests.ts"],
+    },
+    {
+      displayName: "screens",
+      preset: "@react-native/jest-preset",
+      testMatch: ["<rootDir>/test/**/*.test.tsx"],
+      resolver: "react-native-reanimated/jest/resolver",
+      setupFiles: ["react-native-gesture-handler/jestSetup"],
+      setupFilesAfterEnv: [
+        "<rootDir>/test/support/seedPropertyTests.ts",
+        "<rootDir>/test/support/setUpScreenTests.ts",
+      ],
+      moduleNameMapper: {
+        "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src",
+      },
+      transformIgnorePatterns: [
+        `node_modules/(?!${UNTRANSPILED_PACKAGES.join("|")})`,
+      ],
+    },
+  ],
+};
