@@ -1,0 +1,76 @@
+import type { EngineState } from "../../models/EngineState";
+import type { Accent } from "../../models/Meter";
+import type { Voice } from "../../models/Poly";
+import type { Settings } from "../../models/Settings";
+
+/** Everything that decides what is heard. */
+export type PlaybackState = EngineState &
+  Pick<Settings, "swingPercent" | "countIn" | "decimalBpm">;
+
+export interface TrainerProgress {
+  /** Counts from 1 to `barsPerStep`. */
+  barInStep: number;
+  /** Tempo of the next step, or null once the end tempo is playing. */
+  nextBpm: number | null;
+}
+
+/** One tick, audible or silent. It is emitted 15 ms before it is heard. */
+export interface BeatEvent {
+  type: "beat";
+  /** Counts from 1 through the run. The count-in is bar 0. */
+  bar: number;
+  /** Counts from 1. In Polyrhythm it is the pulse number within `voice`. */
+  beat: number;
+  /** Subdivision index: 0 is the beat itself. */
+  sub: number;
+  /** Accent of the beat that the tick belongs to. */
+  accent: Accent;
+  /** Always "a" outside Polyrhythm. */
+  voice: Voice;
+  /** Tempo of the beat in progress. It is unrounded in Drift. */
+  bpm: number;
+  /** Time of the tick on the audio clock. It never decreases within a run. */
+  tMs: number;
+  /** Time since the tick was heard: about -15 when on time, large after a stall. */
+  ageMs: number;
+  /** Null outside Trainer and during the count-in. */
+  trainer: TrainerProgress | null;
+  /** The target that `bpm` deviates from. Null outside Drift and during the count-in. */
+  driftTargetBpm: number | null;
+}
+
+/** A run ends with exactly one of these. */
+export type RunEndEvent =
+  { type: "stopped" } | { type: "interrupted" } | { type: "failed" };
+
+export type EngineEvent =
+  | BeatEvent
+  | RunEndEvent
+  | { type: "barComplete"; bar: number; tMs: number }
+  /** Emitted synchronously by `update` when the change waits for the next bar. */
+  | { type: "changeDeferred" }
+  /** Emitted just before the first beat that plays the latest deferred change. */
+  | { type: "changeApplied" };
+
+export interface UpdateOptions {
+  /** Marks a preset load or the Trainer's Start: the whole state starts on the next bar. */
+  isLoad?: boolean;
+}
+
+export interface EngineStatus {
+  isPlaying: boolean;
+}
+
+/** Listeners only receive events of the run that the latest `start` began. */
+export interface ClickEngine {
+  /** Begins a new run. Rejects if `state` is invalid or the output cannot be opened. */
+  start(state: PlaybackState): Promise<void>;
+  /** No beat is emitted after this call. */
+  stop(): void;
+  /** Rejects if `state` is invalid, and playback continues unchanged. */
+  update(state: PlaybackState, options?: UpdateOptions): Promise<void>;
+  /** Resolves after every earlier call has taken effect. */
+  getStatus(): Promise<EngineStatus>;
+  /** Returns the unsubscribe function. */
+  subscribe(listener: (event: EngineEvent) => void): () => void;
+}

@@ -1,0 +1,23 @@
+import type { Accent } from "../../models/Meter";
+
+/** A beat's accent, or the light tick of one wheel notch. */
+export type PulseKind = Accent | "notch";
+
+export interface PulseShape {
+  /** From 0 to 1. */
+  intensity: number;
+  /** Distinguishes the kinds on motors without amplitude control. */
+  durationMs: number;
+}
+
+export const PULSE_SHAPES: Record<PulseKind, PulseShape> = {
+  strong: { intensity: 1, durationMs: 40 },
+  normal: { intensity: 0.6, durationMs: 20 },
+  silent: { intensity: 0.6, durationMs: 20 },
+  notch: { intensity: 0.3, durationMs: 8 },
+};
+
+export interface Haptics {
+  isSupported(): boolean;
+  pulse(kind: PulseKind): void;
+}

@@ -1,0 +1,23 @@
+import * as v from "valibot";
+
+import { DEFAULT_ENGINE_STATE, EngineStateSchema } from "./EngineState";
+import { SWING_PERCENT_RANGE } from "./limits";
+import { createIntegerSchema } from "./numberSchemas";
+
+export const THEMES = ["light", "dark", "system"] as const;
+
+export const SettingsSchema = v.object({
+  theme: v.optional(v.picklist(THEMES), "system"),
+  decimalBpm: v.optional(v.boolean(), false),
+  haptics: v.optional(v.boolean(), false),
+  keepAwake: v.optional(v.boolean(), true),
+  swingPercent: v.optional(createIntegerSchema(SWING_PERCENT_RANGE), 66),
+  countIn: v.optional(v.boolean(), false),
+  lastState: v.optional(EngineStateSchema, DEFAULT_ENGINE_STATE),
+  currentPresetId: v.optional(v.nullable(v.string()), null),
+});
+
+export type Settings = v.InferOutput<typeof SettingsSchema>;
+export type ThemeSetting = Settings["theme"];
+
+export const DEFAULT_SETTINGS: Settings = v.parse(SettingsSchema, {});

@@ -1,0 +1,3 @@
+export const SOUNDS = ["click", "wood", "classic", "rim", "bit8"] as const;
+
+export type Sound = (typeof SOUNDS)[number];
