@@ -1,0 +1,113 @@
+import { createClickNode } from "./createClickNode";
+import type {
+  CoreCall,
+  ProcessorReply,
+  ProcessorRequest,
+} from "./processorProtocol";
+
+interface PendingCall {
+  resolve(reply: ProcessorReply): void;
+  reject(error: unknown): void;
+}
+
+/** One AudioContext and the core inside it. It closes when the core needs no output. */
+export class ProcessorConnection {
+  private readonly context = new AudioContext();
+  private readonly lifetime = new AbortController();
+  private readonly pendingCalls: PendingCall[] = [];
+  private readonly port: Promise<MessagePort>;
+  private pollTimer?: ReturnType<typeof setTimeout>;
+
+  constructor(private readonly onEvents: (values: number[]) => void) {
+    this.port = this.connectProcessor();
+    document.addEventListener("visibilitychange", () => this.sendVisibility(), {
+      signal: this.lifetime.signal,
+    });
+    this.sendVisibility();
+  }
+
+  get isClosed(): boolean {
+    return this.lifetime.signal.aborted;
+  }
+
+  /** Rejects if the core refuses the call or the processor cannot run. */
+  callCore(call: CoreCall): Promise<ProcessorReply> {
+    return new Promise((resolve, reject) => {
+      this.pendingCalls.push({ resolve, reject });
+      this.port.then(
+        (port) => port.postMessage(this.createRequest(call)),
+        (error) => this.close(error),
+      );
+    });
+  }
+
+  /** For calls that the core cannot refuse. A failed connection is reported by its `start`. */
+  notifyCore(call: CoreCall): void {
+    this.callCore(call).catch(() => {});
+  }
+
+  private async connectProcessor(): Promise<MessagePort> {
+    const node = await createClickNode(this.context);
+    node.port.onmessage = ({ data }: MessageEvent<ProcessorReply>) =>
+      this.handleReply(data);
+    node.onprocessorerror = ({ message }) => this.close(new Error(message));
+    this.context.addEventListener(
+      "statechange",
+      () => {
+        if (this.context.state === "running") return;
+        this.notifyCore({ type: "signal", signal: "interrupted" });
+      },
+      { signal: this.lifetime.signal },
+    );
+    return node.port;
+  }
+
+  private sendVisibility(): void {
+    const signal = document.hidden ? "appBackground" : "appForeground";
+    this.notifyCore({ type: "signal", signal });
+  }
+
+  private createRequest(call: CoreCall): ProcessorRequest {
+    const monotonicMs = performance.now();
+    const { contextTime = 0, performanceTime } =
+      this.context.getOutputTimestamp();
+    // The timestamp is zero until the first block is heard.
+    const elapsedMs = performanceTime ? monotonicMs - performanceTime : 0;
+    return {
+      call,
+      monotonicMs,
+      unixTimeMs: Date.now(),
+      heardContextTime: contextTime + elapsedMs / 1000,
+    };
+  }
+
+  private handleReply(reply: ProcessorReply): void {
+    const pendingCall = this.pendingCalls.shift();
+    if (reply.errorMessage === null) pendingCall?.resolve(reply);
+    else pendingCall?.reject(new Error(reply.errorMessage));
+
+    // A call in flight may be a start, so only the last reply decides what follows.
+    clearTimeout(this.pollTimer);
+    if (this.pendingCalls.length === 0) this.schedulePoll(reply.pollDelayMs);
+    if (reply.eventValues.length > 0) this.onEvents(reply.eventValues);
+  }
+
+  private schedulePoll(delayMs: number | null): void {
+    if (delayMs === null) {
+      this.close();
+      return;
+    }
+    this.pollTimer = setTimeout(
+      () => this.notifyCore({ type: "poll" }),
+      Math.ceil(delayMs),
+    );
+  }
+
+  private close(error?: unknown): void {
+    this.pendingCalls.splice(0).forEach((call) => call.reject(error));
+    if (this.isClosed) return;
+    this.lifetime.abort();
+    clearTimeout(this.pollTimer);
+    if (this.context.state !== "closed") void this.context.close();
+  }
+}

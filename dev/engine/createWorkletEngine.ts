@@ -1,0 +1,43 @@
+import type { EngineTransport } from "../../modules/click-engine/src/createClickEngine";
+import { createClickEngine } from "../../modules/click-engine/src/createClickEngine";
+import type { ClickEngine } from "../../src/core/services/ClickEngine";
+import { ProcessorConnection } from "./ProcessorConnection";
+
+function createWorkletTransport(): EngineTransport {
+  let connection: ProcessorConnection | undefined;
+  let eventListener: ((values: number[]) => void) | undefined;
+
+  function getOpenConnection(): ProcessorConnection | undefined {
+    return connection?.isClosed ? undefined : connection;
+  }
+
+  return {
+    async start(state) {
+      connection =
+        getOpenConnection() ??
+        new ProcessorConnection((values) => eventListener?.(values));
+      const reply = await connection.callCore({ type: "start", state });
+      if (!reply.isPlaying) throw new Error("The audio output failed to open");
+    },
+    async update(state) {
+      await getOpenConnection()?.callCore({ type: "update", state });
+    },
+    stop() {
+      getOpenConnection()?.notifyCore({ type: "signal", signal: "stop" });
+    },
+    async isPlaying() {
+      const reply = await getOpenConnection()
+        ?.callCore({ type: "poll" })
+        .catch(() => undefined);
+      return reply?.isPlaying ?? false;
+    },
+    onEvents(listener) {
+      eventListener = listener;
+    },
+  };
+}
+
+/** The core's WebAssembly build in an AudioWorklet. No audio object exists before Play. */
+export function createWorkletEngine(): ClickEngine {
+  return createClickEngine(createWorkletTransport());
+}

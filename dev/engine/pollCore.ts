@@ -1,0 +1,46 @@
+import type { WasmCore } from "./WasmCore";
+
+export interface AudioOutput {
+  readonly sampleRate: number;
+  /** Returns false if the output cannot be opened. */
+  open(): boolean;
+  close(): void;
+  /** Counts from the latest `open`. */
+  getHeardFrame(): number;
+}
+
+export interface PollTimes {
+  monotonicMs: number;
+  unixTimeMs: number;
+}
+
+export interface PollResult {
+  eventValues: number[];
+  isPlaying: boolean;
+  /** Null when nothing is playing and the output is closed. */
+  pollDelayMs: number | null;
+}
+
+function openOutput(core: WasmCore, output: AudioOutput): void {
+  if (output.open() && core.prepareOutput(output.sampleRate)) return;
+  output.close();
+  core.sendSignal("outputOpenFailed");
+}
+
+/** Runs one poll, as tw_engine.h describes it. */
+export function pollCore(
+  core: WasmCore,
+  output: AudioOutput,
+  { monotonicMs, unixTimeMs }: PollTimes,
+): PollResult {
+  let command;
+  while ((command = core.takeOutputCommand(monotonicMs))) {
+    if (command !== "open") output.close();
+    if (command !== "close") openOutput(core, output);
+  }
+  return {
+    eventValues: core.readEvents(output.getHeardFrame(), unixTimeMs),
+    isPlaying: core.isPlaying(),
+    pollDelayMs: core.getPollDelayMs(),
+  };
+}

@@ -1,0 +1,24 @@
+import type { PollResult, PollTimes } from "./pollCore";
+import type { Signal } from "./WasmCore";
+
+export const PROCESSOR_NAME = "click-engine";
+
+export interface ProcessorOptions {
+  wasmBytes: ArrayBuffer;
+}
+
+export type CoreCall =
+  | { type: "start" | "update"; state: readonly number[] }
+  | { type: "signal"; signal: Signal }
+  | { type: "poll" };
+
+/** The processor makes the call, polls, and sends one reply. Replies keep their order. */
+export interface ProcessorRequest extends PollTimes {
+  call: CoreCall;
+  /** The AudioContext time, in seconds, that is leaving the speaker. */
+  heardContextTime: number;
+}
+
+export interface ProcessorReply extends PollResult {
+  errorMessage: string | null;
+}
