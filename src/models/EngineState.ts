@@ -1,6 +1,7 @@
 import * as v from "valibot";
 
 import { createDefaultDrift, DriftSchema } from "./Drift";
+import { JsonObjectSchema } from "./JsonObject";
 import { BEATS_PER_BAR_RANGE, BPM_RANGE } from "./limits";
 import {
   ACCENTS,
@@ -104,8 +105,7 @@ function fillDefaults(partial: PartialState): EngineState {
 
 /** Parses JSON data. A missing field, at any depth, takes a default that fits the fields present. */
 export const EngineStateSchema = v.pipe(
-  v.unknown(),
-  v.check((input) => !Array.isArray(input), "state must not be an array"),
+  JsonObjectSchema,
   PartialStateSchema,
   v.transform(fillDefaults),
   CompleteStateSchema,

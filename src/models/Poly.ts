@@ -17,3 +17,7 @@ export type Poly = v.InferOutput<typeof PolySchema>;
 export type Voice = (typeof VOICES)[number];
 
 export const DEFAULT_POLY: Poly = { a: 3, b: 4, soundA: "wood", soundB: "rim" };
+
+export function formatRatio({ a, b }: Poly): string {
+  return `${a}:${b}`;
+}

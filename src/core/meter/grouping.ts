@@ -1,0 +1,39 @@
+import { sumGroups } from "../../models/Meter";
+import {
+  acceptInput,
+  type ParseResult,
+  rejectInput,
+} from "../input/ParseResult";
+
+/** Group sizes are separated by plus signs, commas or spaces. Blank text means no grouping. */
+export function parseGrouping(
+  text: string,
+  beatCount: number,
+): ParseResult<number[] | null> {
+  const normalized = text.normalize("NFKC").trim();
+  if (normalized === "") {
+    return acceptInput(null);
+  }
+  const sizeTexts = normalized.match(/\d+/g);
+  if (!sizeTexts || /[^\d\s+,]/.test(normalized)) {
+    return rejectInput("Use whole numbers joined by +, such as 2+2+3");
+  }
+  const grouping = sizeTexts.map(Number);
+  if (grouping.includes(0)) {
+    return rejectInput("Each group needs at least one beat");
+  }
+  const groupedBeatCount = sumGroups(grouping);
+  return groupedBeatCount === beatCount
+    ? acceptInput(grouping)
+    : rejectInput(`Groups add up to ${groupedBeatCount}, not ${beatCount}`);
+}
+
+export function formatGrouping(grouping: readonly number[] | null): string {
+  return grouping?.join("+") ?? "";
+}
+
+export function getGroupStartIndexes(
+  grouping: readonly number[] | null,
+): number[] {
+  return grouping?.map((_, index) => sumGroups(grouping.slice(0, index))) ?? [];
+}
