@@ -1,0 +1,38 @@
+import { atom } from "jotai";
+
+import type { EngineEvent } from "../core/services/ClickEngine";
+import type { PulseKind } from "../core/services/Haptics";
+import { isPlayingAtom } from "./playbackAtoms";
+import { servicesAtom } from "./servicesAtom";
+import { hapticsEnabledAtom, keepAwakeEnabledAtom } from "./settingsAtoms";
+
+export const shouldKeepAwakeAtom = atom(
+  (get) => get(keepAwakeEnabledAtom) && get(isPlayingAtom),
+);
+
+/** What the platform reports, which differs from `shouldKeepAwakeAtom` after a refusal. */
+export const isScreenHeldAtom = atom(false);
+
+export const hasHapticsAtom = atom((get) =>
+  get(servicesAtom).haptics.isSupported(),
+);
+
+export const pulseAtom = atom(null, (get, _set, kind: PulseKind) => {
+  if (get(hapticsEnabledAtom) && get(hasHapticsAtom)) {
+    get(servicesAtom).haptics.pulse(kind);
+  }
+});
+
+/** Under half of the shortest beat, so the events queued during a stall pulse once at most. */
+const MAX_PULSE_AGE_MS = 60;
+
+export const pulseOnBeatAtom = atom(null, (_get, set, event: EngineEvent) => {
+  if (
+    event.type === "beat" &&
+    event.voice === "a" &&
+    event.sub === 0 &&
+    event.ageMs <= MAX_PULSE_AGE_MS
+  ) {
+    set(pulseAtom, event.accent);
+  }
+});
