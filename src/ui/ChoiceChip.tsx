@@ -1,0 +1,70 @@
+import { useState } from "react";
+import { View } from "react-native";
+
+import { Chip } from "./Chip";
+import { Icon, type IconName } from "./Icon";
+import { ListButton } from "./ListButton";
+import { Sheet } from "./Sheet";
+
+export interface Choice<Value> {
+  value: Value;
+  title: string;
+  caption?: string;
+  icon?: IconName;
+}
+
+interface ChoiceChipProps<Value> {
+  /** Names the choice, in the sheet's heading and to screen readers. */
+  title: string;
+  icon: IconName;
+  /** The chip's text. It defaults to the selected choice's title. */
+  label?: string;
+  choices: readonly Choice<Value>[];
+  selectedValue: Value;
+  onSelect: (value: Value) => void;
+}
+
+export function ChoiceChip<Value extends string | number>({
+  title,
+  icon,
+  label,
+  choices,
+  selectedValue,
+  onSelect,
+}: ChoiceChipProps<Value>) {
+  const [isOpen, setIsOpen] = useState(false);
+  const selectedTitle =
+    choices.find(({ value }) => value === selectedValue)?.title ?? "";
+
+  function selectValue(value: Value) {
+    onSelect(value);
+    setIsOpen(false);
+  }
+
+  return (
+    <>
+      <Chip
+        icon={icon}
+        label={label ?? selectedTitle}
+        aria-label={`${title}, ${selectedTitle}`}
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet title={title} isOpen={isOpen} onClose={() => setIsOpen(false)}>
+        <View role="radiogroup" aria-label={title}>
+          {choices.map(({ value, ...choice }) => (
+            <ListButton
+              key={value}
+              {...choice}
+              role="radio"
+              aria-checked={value === selectedValue}
+              trailing={
+                value === selectedValue && <Icon name="check" color="primary" />
+              }
+              onPress={() => selectValue(value)}
+            />
+          ))}
+        </View>
+      </Sheet>
+    </>
+  );
+}

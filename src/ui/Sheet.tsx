@@ -1,0 +1,43 @@
+import { KeyboardAvoidingView, Modal, StyleSheet } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { useReducedMotion } from "react-native-reanimated";
+
+import { SheetPanel, type SheetPanelProps } from "./SheetPanel";
+
+interface SheetProps extends SheetPanelProps {
+  isOpen: boolean;
+}
+
+/**
+ * The native modal confines screen readers to the sheet and handles Android's
+ * back gesture. It mounts its children on opening, so a form starts afresh.
+ */
+export function Sheet({ isOpen, ...panelProps }: SheetProps) {
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Modal
+      aria-label={panelProps.title}
+      visible={isOpen}
+      onRequestClose={panelProps.onClose}
+      animationType={isMotionReduced ? "none" : "fade"}
+      supportedOrientations={["portrait", "portrait-upside-down", "landscape"]}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        onAccessibilityEscape={panelProps.onClose}
+        style={styles.fill}
+      >
+        <GestureHandlerRootView>
+          <SheetPanel {...panelProps} />
+        </GestureHandlerRootView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

@@ -1,0 +1,89 @@
+import { useState } from "react";
+import {
+  Pressable,
+  StyleSheet,
+  TextInput,
+  type TextInputProps,
+  View,
+} from "react-native";
+
+import { ErrorText } from "./ErrorText";
+import { radius, spacing } from "./spacing";
+import { Text } from "./Text";
+import { type ColorRole, typography } from "./theme";
+import { useTheme } from "./ThemeProvider";
+import { useSheetAutoFocus } from "./useSheetAutoFocus";
+
+interface TextFieldProps extends Omit<
+  TextInputProps,
+  "style" | "onFocus" | "onBlur"
+> {
+  label: string;
+  error?: string;
+}
+
+function getBorderColor(hasError: boolean, isFocused: boolean): ColorRole {
+  if (hasError) {
+    return "error";
+  }
+  return isFocused ? "primary" : "outline";
+}
+
+export function TextField({
+  label,
+  error,
+  autoFocus = false,
+  ...props
+}: TextFieldProps) {
+  const { colors } = useTheme();
+  const inputRef = useSheetAutoFocus(autoFocus);
+  const [isFocused, setIsFocused] = useState(false);
+  const borderColor = colors[getBorderColor(error !== undefined, isFocused)];
+  return (
+    <View style={styles.field}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => inputRef.current?.focus()}
+        style={[
+          styles.box,
+          { borderColor, outlineColor: borderColor },
+          isFocused && styles.focused,
+        ]}
+      >
+        <Text aria-hidden variant="caption" color="onSurfaceVariant">
+          {label}
+        </Text>
+        <TextInput
+          ref={inputRef}
+          aria-label={label}
+          cursorColor={colors.primary}
+          disableFullscreenUI
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          {...props}
+          style={[styles.input, { color: colors.onSurface }]}
+        />
+      </Pressable>
+      {error !== undefined && <ErrorText message={error} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.xs },
+  box: {
+    gap: spacing.xxs,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderWidth: 1,
+    borderRadius: radius.md,
+  },
+  focused: { outlineWidth: 1, outlineStyle: "solid", outlineOffset: -2 },
+  input: {
+    ...typography.input,
+    padding: 0,
+    outlineWidth: 0,
+    outlineStyle: "solid",
+  },
+});
