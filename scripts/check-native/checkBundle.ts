@@ -12,9 +12,11 @@ assert(
 );
 
 const sourceMap = JSON.parse(readFileSync(sourceMapPath, "utf8")) as {
-  sources: string[];
+  sections: { map: { sources: string[] } }[];
 };
-const sourcePaths = sourceMap.sources.map((path) => relative(".", path));
+const sourcePaths = sourceMap.sections
+  .flatMap((section) => section.map.sources)
+  .map((path) => relative(".", path));
 assert(
   sourcePaths.includes(NATIVE_MODULE_SPEC),
   `${bytecodePath} lacks ${NATIVE_MODULE_SPEC}`,

@@ -9,7 +9,9 @@ mkdir -p "$output_directory"
 for platform in android ios; do
   bundle=$output_directory/$platform.js
   npx react-native bundle --platform "$platform" --entry-file index.js \
-    --dev false --minify false --bundle-output "$bundle" --sourcemap-output "$bundle.map" >/dev/null
-  "$hermesc" -O -w -emit-binary -out "$bundle.hbc" "$bundle"
+    --dev false --minify false --assets-dest "$output_directory/$platform-assets" \
+    --bundle-output "$bundle" --sourcemap-output "$bundle.map" >/dev/null
+  # As in both release builds, debug information goes to a source map and not into the app.
+  "$hermesc" -O -output-source-map -w -emit-binary -out "$bundle.hbc" "$bundle"
   npx tsx scripts/check-native/checkBundle.ts "$bundle.hbc" "$bundle.map"
 done
