@@ -1,9 +1,12 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Icon, type IconName } from "./Icon";
 import { sizes, spacing } from "./spacing";
 import { Text } from "./Text";
+
+/** At the default text size. With less room, `trailing` wraps to its own line. */
+const MIN_TEXT_WIDTH = 80;
 
 export interface ListRowProps {
   title: string;
@@ -13,10 +16,11 @@ export interface ListRowProps {
 }
 
 export function ListRow({ title, caption, icon, trailing }: ListRowProps) {
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.row}>
       {icon && <Icon name={icon} />}
-      <View style={styles.texts}>
+      <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
         <Text>{title}</Text>
         {caption !== undefined && (
           <Text variant="caption" color="onSurfaceVariant">
@@ -32,10 +36,13 @@ export function ListRow({ title, caption, icon, trailing }: ListRowProps) {
 const styles = StyleSheet.create({
   row: {
     flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "flex-end",
+    alignContent: "center",
     alignItems: "center",
     gap: spacing.lg,
     minHeight: sizes.touchTarget,
     paddingVertical: spacing.sm,
   },
-  texts: { flex: 1, gap: spacing.xxs },
+  texts: { flexGrow: 1, flexShrink: 1, gap: spacing.xxs },
 });

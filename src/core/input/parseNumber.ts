@@ -1,4 +1,5 @@
 import { isInRange, type Range } from "../../models/limits";
+import { normalizeInput } from "./normalizeInput";
 import { acceptInput, type ParseResult, rejectInput } from "./ParseResult";
 
 const NUMBER_PATTERN = /^[+-]?(\d+\.?\d*|\.\d+)$/;
@@ -8,7 +9,7 @@ const TENTHS_PATTERN = /^[^.]*(\.\d?0?)?$/;
 
 /** Accepts a dot or a comma, surrounding spaces and full-width digits. */
 export function parseTenths(text: string, range: Range): ParseResult<number> {
-  const normalized = text.normalize("NFKC").trim().replaceAll(",", ".");
+  const normalized = normalizeInput(text).replaceAll(",", ".");
   if (normalized === "") {
     return rejectInput(`Enter a number from ${range.min} to ${range.max}`);
   }

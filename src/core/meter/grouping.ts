@@ -1,4 +1,5 @@
 import { sumGroups } from "../../models/Meter";
+import { normalizeInput } from "../input/normalizeInput";
 import {
   acceptInput,
   type ParseResult,
@@ -10,7 +11,7 @@ export function parseGrouping(
   text: string,
   beatCount: number,
 ): ParseResult<number[] | null> {
-  const normalized = text.normalize("NFKC").trim();
+  const normalized = normalizeInput(text);
   if (normalized === "") {
     return acceptInput(null);
   }
