@@ -1,0 +1,38 @@
+import { useAtomValue } from "jotai";
+import { StyleSheet } from "react-native";
+
+import { driftRunAtom } from "../../../atoms/beatAtoms";
+import { isStoppedAtom } from "../../../atoms/playbackAtoms";
+import type { Drift } from "../../../models/Drift";
+import { Card } from "../../../ui/Card";
+import { spacing } from "../../../ui/spacing";
+import { DriftGraph } from "./DriftGraph";
+import { DriftSummary } from "./DriftSummary";
+
+interface DriftPanelProps {
+  drift: Drift;
+}
+
+export function DriftPanel({ drift }: DriftPanelProps) {
+  const run = useAtomValue(driftRunAtom);
+  const isStopped = useAtomValue(isStoppedAtom);
+  return (
+    <Card style={styles.card}>
+      {isStopped && run.beatCount > 0 ? (
+        <DriftSummary run={run} />
+      ) : (
+        <DriftGraph drift={drift} samples={run.samples} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  // As tall as the graph, so that the wheel keeps its size when the summary appears.
+  card: {
+    justifyContent: "center",
+    minHeight: 112,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+});

@@ -1,0 +1,93 @@
+import { useAtomValue, useSetAtom } from "jotai";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { startTrainerAtom } from "../../../atoms/modeAtoms";
+import { engineStateAtom } from "../../../atoms/settingsAtoms";
+import {
+  formatTrainerForm,
+  parseTrainerForm,
+  type TrainerFormValues,
+} from "../../../core/trainer/trainerForm";
+import { createDefaultTrainer, END_BEHAVIOURS } from "../../../models/Trainer";
+import { Button } from "../../../ui/Button";
+import { SegmentedControl } from "../../../ui/SegmentedControl";
+import { spacing } from "../../../ui/spacing";
+import { Text } from "../../../ui/Text";
+import { TextField } from "../../../ui/TextField";
+import { RampSummary } from "./RampSummary";
+
+const FIELDS = [
+  { name: "startBpm", label: "Start BPM", inputMode: "decimal" },
+  { name: "endBpm", label: "End BPM", inputMode: "decimal" },
+  { name: "step", label: "Step", inputMode: "decimal" },
+  { name: "barsPerStep", label: "Bars per step", inputMode: "numeric" },
+] as const;
+
+const END_BEHAVIOUR_LABELS = { hold: "Hold", stop: "Stop" };
+
+interface TrainerFormProps {
+  onDone: () => void;
+}
+
+export function TrainerForm({ onDone }: TrainerFormProps) {
+  const state = useAtomValue(engineStateAtom);
+  const startTrainer = useSetAtom(startTrainerAtom);
+  const [values, setValues] = useState(() =>
+    formatTrainerForm(state.trainer ?? createDefaultTrainer(state.bpm)),
+  );
+  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const { trainer, errors } = parseTrainerForm(values);
+
+  function editValues(changes: Partial<TrainerFormValues>) {
+    setValues((previous) => ({ ...previous, ...changes }));
+  }
+
+  function submitForm() {
+    setWasSubmitted(true);
+    if (trainer) {
+      startTrainer(trainer);
+      onDone();
+    }
+  }
+
+  return (
+    <>
+      <View style={styles.fields}>
+        {FIELDS.map(({ name, label, inputMode }) => (
+          <View key={name} style={styles.field}>
+            <TextField
+              label={label}
+              inputMode={inputMode}
+              selectTextOnFocus
+              value={values[name]}
+              onChangeText={(text) => editValues({ [name]: text })}
+              error={wasSubmitted ? errors[name] : undefined}
+            />
+          </View>
+        ))}
+      </View>
+      <View style={styles.endBehaviour}>
+        <Text variant="caption" color="onSurfaceVariant">
+          At the end
+        </Text>
+        <SegmentedControl
+          label="At the end"
+          trackColor="surfaceHigh"
+          values={END_BEHAVIOURS}
+          selectedValue={values.endBehaviour}
+          getLabel={(endBehaviour) => END_BEHAVIOUR_LABELS[endBehaviour]}
+          onSelect={(endBehaviour) => editValues({ endBehaviour })}
+        />
+      </View>
+      <RampSummary trainer={trainer} />
+      <Button label="Start" icon="play" onPress={submitForm} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  field: { flexGrow: 1, flexBasis: "40%" },
+  endBehaviour: { gap: spacing.xs },
+});
