@@ -33,7 +33,7 @@ function restrictImports(directory, forbiddenDirectories, extraPatterns = []) {
   const names = [...PLATFORM_DIRECTORIES, ...forbiddenDirectories].join("|");
   const patterns = [
     {
-      regex: `^click-engine|^(\\.\\./)+(?!navigation/routes$)(${names})/`,
+      regex: `^click-engine|^(\\.\\./)+(${names})/`,
       message: `src/${directory} must not depend on it. See docs/architecture.md.`,
     },
     ...extraPatterns,

@@ -1,0 +1,25 @@
+@font-face {
+  font-family: "Inter-Regular";
+  src: url("/fonts/Inter-Regular.ttf");
+}
+
+@font-face {
+  font-family: "Inter-SemiBold";
+  src: url("/fonts/Inter-SemiBold.ttf");
+}
+
+@font-face {
+  font-family: "MaterialDesignIcons";
+  src: url("@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf");
+}
+
+body {
+  margin: 0;
+  user-select: none;
+}
+
+#root {
+  display: flex;
+  height: 100dvh;
+  overflow: hidden;
+}

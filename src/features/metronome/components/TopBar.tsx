@@ -1,0 +1,35 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
+
+import { IconButton } from "../../../ui/IconButton";
+import { spacing } from "../../../ui/spacing";
+import { PresetStepper } from "../../presets/components/PresetStepper";
+
+export function TopBar() {
+  const navigation = useNavigation();
+  return (
+    <View style={styles.bar}>
+      <IconButton
+        testID="open-presets"
+        icon="playlist-music"
+        label="Presets"
+        onPress={() => navigation.navigate("Presets")}
+      />
+      <PresetStepper />
+      <IconButton
+        testID="open-settings"
+        icon="cog-outline"
+        label="Settings"
+        onPress={() => navigation.navigate("Settings")}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: "row",
+    alignItems: "center",
+    marginHorizontal: -spacing.sm,
+  },
+});

@@ -1,0 +1,81 @@
+import { useNavigation } from "@react-navigation/native";
+import { useAtomValue, useSetAtom } from "jotai";
+import { memo } from "react";
+import { StyleSheet } from "react-native";
+import Animated, {
+  type SharedValue,
+  useAnimatedStyle,
+} from "react-native-reanimated";
+
+import { loadPresetAtom } from "../../../atoms/currentPresetAtoms";
+import { deletePresetAtom } from "../../../atoms/presetDeletionAtoms";
+import { currentPresetIdAtom } from "../../../atoms/settingsAtoms";
+import type { Preset } from "../../../models/Preset";
+import { spacing } from "../../../ui/spacing";
+import type { Drag } from "../hooks/useReorderGesture";
+import { PresetCard } from "./PresetCard";
+import { SwipeToDelete } from "./SwipeToDelete";
+
+export const CARD_GAP = spacing.sm;
+
+interface PresetRowProps {
+  preset: Preset;
+  index: number;
+  cardHeight: number;
+  drag: SharedValue<Drag | null>;
+  onMeasureCard: (height: number) => void;
+  onOpenMenu: (preset: Preset) => void;
+}
+
+/** Returns how many rows the row at `index` moves to open a gap for the dragged card. */
+function getRowShift(index: number, drag: Drag | null): number {
+  "worklet";
+  if (drag && index > drag.fromIndex && index <= drag.toIndex) {
+    return -1;
+  }
+  return drag && index < drag.fromIndex && index >= drag.toIndex ? 1 : 0;
+}
+
+export const PresetRow = memo(function PresetRow({
+  preset,
+  index,
+  cardHeight,
+  onMeasureCard,
+  drag,
+  onOpenMenu,
+}: PresetRowProps) {
+  const navigation = useNavigation();
+  const isCurrent = useAtomValue(currentPresetIdAtom) === preset.id;
+  const loadPreset = useSetAtom(loadPresetAtom);
+  const deletePreset = useSetAtom(deletePresetAtom);
+  const dragStyle = useAnimatedStyle(() => ({
+    opacity: drag.get()?.fromIndex === index ? 0 : 1,
+    transform: [
+      { translateY: getRowShift(index, drag.get()) * (cardHeight + CARD_GAP) },
+    ],
+  }));
+
+  function handleLoad() {
+    loadPreset(preset);
+    navigation.goBack();
+  }
+
+  return (
+    <Animated.View testID="preset-card" style={[styles.row, dragStyle]}>
+      <SwipeToDelete onDelete={() => deletePreset(preset.id)}>
+        <PresetCard
+          preset={preset}
+          isCurrent={isCurrent}
+          minHeight={cardHeight}
+          onMeasure={onMeasureCard}
+          onLoad={handleLoad}
+          onOpenMenu={() => onOpenMenu(preset)}
+        />
+      </SwipeToDelete>
+    </Animated.View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: spacing.lg, paddingBottom: CARD_GAP },
+});

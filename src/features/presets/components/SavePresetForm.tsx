@@ -1,0 +1,41 @@
+import { useAtomValue, useSetAtom } from "jotai";
+
+import {
+  isPresetLimitReachedAtom,
+  savePresetAtom,
+} from "../../../atoms/presetEditAtoms";
+import { engineStateAtom } from "../../../atoms/settingsAtoms";
+import { describeState } from "../../../core/presets/presetSummary";
+import { MAX_PRESET_COUNT } from "../../../models/limits";
+import { ErrorText } from "../../../ui/ErrorText";
+import { Text } from "../../../ui/Text";
+import { PresetNameForm } from "./PresetNameForm";
+
+interface SavePresetFormProps {
+  onDone: () => void;
+}
+
+export function SavePresetForm({ onDone }: SavePresetFormProps) {
+  const state = useAtomValue(engineStateAtom);
+  const isLimitReached = useAtomValue(isPresetLimitReachedAtom);
+  const savePreset = useSetAtom(savePresetAtom);
+
+  function handleSubmit(name: string) {
+    savePreset(name);
+    onDone();
+  }
+
+  if (isLimitReached) {
+    return (
+      <ErrorText
+        message={`Tactwell holds up to ${MAX_PRESET_COUNT.toLocaleString("en")} presets. Delete one to save another.`}
+      />
+    );
+  }
+  return (
+    <>
+      <Text color="onSurfaceVariant">{describeState(state)}</Text>
+      <PresetNameForm onSubmit={handleSubmit} />
+    </>
+  );
+}

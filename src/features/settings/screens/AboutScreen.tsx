@@ -1,0 +1,44 @@
+import { FlatList, StyleSheet, View } from "react-native";
+
+import { Screen } from "../../../ui/Screen";
+import { SectionHeader } from "../../../ui/SectionHeader";
+import { spacing } from "../../../ui/spacing";
+import { Text } from "../../../ui/Text";
+import { APP_NAME_AND_VERSION } from "../appInfo";
+import { LicenseRow } from "../components/LicenseRow";
+import licenses from "../licenses.json";
+
+const LICENSE_ROWS = licenses
+  .flatMap(({ names, text }) => names.map((name) => ({ name, text })))
+  .sort((a, b) => (a.name.toLowerCase() < b.name.toLowerCase() ? -1 : 1));
+
+export function AboutScreen() {
+  return (
+    <Screen title="About" scrollable={false}>
+      <FlatList
+        data={LICENSE_ROWS}
+        keyExtractor={({ name }) => name}
+        renderItem={({ item }) => <LicenseRow {...item} />}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <SectionHeader title="Version" />
+            <Text>{APP_NAME_AND_VERSION}</Text>
+            <SectionHeader title="Privacy" />
+            <Text>
+              Tactwell has no account, collects no data and sends nothing
+              anywhere. Your settings and presets stay on your phone, and leave
+              it only in your own backup or phone-to-phone transfer.
+            </Text>
+            <SectionHeader title="Open-source licences" />
+          </View>
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg },
+  header: { gap: spacing.sm },
+});
