@@ -4,6 +4,7 @@ const UNTRANSPILED_PACKAGES = [
   "@react-navigation",
   "@gorhom",
   "standard-navigation",
+  "uuid",
 ];
 
 module.exports = {
@@ -13,12 +14,13 @@ module.exports = {
       displayName: "logic",
       roots: ["<rootDir>/test"],
       testMatch: ["**/*.test.ts"],
+      testPathIgnorePatterns: ["<rootDir>/test/app/"],
       setupFilesAfterEnv: ["<rootDir>/test/support/seedPropertyTests.ts"],
     },
     {
       displayName: "screens",
       preset: "@react-native/jest-preset",
-      testMatch: ["<rootDir>/test/**/*.test.tsx"],
+      testMatch: ["<rootDir>/test/{app,features}/*.test.{ts,tsx}"],
       resolver: "react-native-reanimated/jest/resolver",
       setupFiles: ["react-native-gesture-handler/jestSetup"],
       setupFilesAfterEnv: [

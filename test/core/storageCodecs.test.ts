@@ -1,0 +1,150 @@
+import fc from "fast-check";
+
+import { presetsCodec } from "../../src/core/storage/presetsCodec";
+import { settingsCodec } from "../../src/core/storage/settingsCodec";
+import { DEFAULT_SETTINGS } from "../../src/models/Settings";
+import release from "../fixtures/stored-1.0.0.json";
+
+const decodeSettings = (value: unknown) =>
+  settingsCodec.decode(JSON.stringify(value));
+const decodePresets = (value: unknown) =>
+  presetsCodec.decode(JSON.stringify(value));
+const getNames = (presets: readonly { name: string }[]) =>
+  presets.map(({ name }) => name);
+
+describe("settings", () => {
+  test("default to the documented values", () => {
+    expect(decodeSettings({}).value).toMatchObject({
+      theme: "system",
+      decimalBpm: false,
+      haptics: false,
+      keepAwake: true,
+      swingPercent: 66,
+      countIn: false,
+      lastState: {
+        bpm: 120,
+        meterNum: 4,
+        meterDen: 4,
+        subdivision: "quarter",
+        sound: "click",
+      },
+    });
+  });
+
+  test.each([
+    ["theme", "sepia"],
+    ["swingPercent", 90],
+    ["keepAwake", null],
+    ["lastState", []],
+    ["lastState", { bpm: 401 }],
+    ["lastState", { accents: [] }],
+    ["lastState", { meterNum: 3, accents: ["strong"] }],
+    ["lastState", { meterNum: 7, grouping: [4, 4] }],
+    ["lastState", { trainer: { step: 0 } }],
+  ])("a corrupt %s (%j) is reset alone", (key, value) => {
+    expect(decodeSettings({ ...release.settings, [key]: value })).toEqual({
+      value: { ...release.settings, [key]: DEFAULT_SETTINGS[key] },
+      wasRepaired: true,
+    });
+  });
+
+  test.each([
+    [{ meterNum: 3 }, { accents: ["strong", "normal", "normal"] }],
+    [{ accents: ["silent", "strong"] }, { meterNum: 2 }],
+    [{ grouping: [2, 3] }, { meterNum: 5 }],
+    [{ mode: "trainer", bpm: 80 }, { trainer: { startBpm: 80, endBpm: 100 } }],
+    [
+      { mode: "poly", poly: { b: 7 } },
+      { poly: { a: 3, b: 7, soundA: "wood" } },
+    ],
+    [{ mode: "drift", bpm: 80, drift: { targetBpm: 95 } }, { bpm: 95 }],
+  ])("the missing fields of %j fit those present", (lastState, expected) => {
+    expect(decodeSettings({ lastState })).toMatchObject({
+      value: { lastState: expected },
+      wasRepaired: false,
+    });
+  });
+
+  test.each(["", '{"theme":"da', "null", "[]", "7"])("%j is reset", (text) => {
+    expect(settingsCodec.decode(text)).toEqual({
+      value: DEFAULT_SETTINGS,
+      wasRepaired: true,
+    });
+  });
+});
+
+describe("presets", () => {
+  const [first, ...others] = release.presets;
+
+  test.each([
+    [null],
+    ["text"],
+    [[]],
+    [{ name: 7 }],
+    [{ state: { bpm: "fast" } }],
+  ])("the corrupt record %j is dropped alone", (record) => {
+    const { value, wasRepaired } = decodePresets([first, record, ...others]);
+    expect(getNames(value)).toEqual(getNames(release.presets));
+    expect(wasRepaired).toBe(true);
+  });
+
+  test("text truncated at any index keeps exactly its complete records", () => {
+    const text = JSON.stringify(release.presets);
+    for (let length = 0; length < text.length; length++) {
+      const truncated = text.slice(0, length);
+      const complete = release.presets.filter((preset) =>
+        truncated.includes(JSON.stringify(preset)),
+      );
+      const { value, wasRepaired } = presetsCodec.decode(truncated);
+      expect(JSON.parse(presetsCodec.encode(value))).toEqual(complete);
+      expect(wasRepaired).toBe(true);
+    }
+  });
+
+  test.each(["{}", "null", '"text"'])("%s is reset", (text) => {
+    expect(presetsCodec.decode(text)).toEqual({ value: [], wasRepaired: true });
+  });
+
+  test("the array index decides the order", () => {
+    const { value } = decodePresets([
+      { name: "A", order: 9 },
+      { name: "B", order: 2 },
+    ]);
+    expect(JSON.parse(presetsCodec.encode(value))).toMatchObject([
+      { name: "A", order: 0 },
+      { name: "B", order: 1 },
+    ]);
+  });
+
+  test("records that share an id are both kept, with distinct ids", () => {
+    const { value } = decodePresets([first, first]);
+    expect(new Set(value.map(({ id }) => id)).size).toBe(2);
+  });
+});
+
+test.each([settingsCodec, presetsCodec])(
+  "the repair of any damage to $key needs no second repair",
+  (codec) => {
+    const text = JSON.stringify(release[codec.key]);
+    const insertedText = fc.string({
+      unit: fc.constantFrom(...'{}[],:"\\ 0e-x'),
+    });
+    fc.assert(
+      fc.property(
+        fc.nat(text.length),
+        fc.nat(40),
+        insertedText,
+        (index, removedLength, inserted) => {
+          const { value } = codec.decode(
+            text.slice(0, index) + inserted + text.slice(index + removedLength),
+          );
+          expect(codec.decode(codec.encode(value))).toEqual({
+            value,
+            wasRepaired: false,
+          });
+        },
+      ),
+      { numRuns: 1000 },
+    );
+  },
+);

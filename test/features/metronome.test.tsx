@@ -1,0 +1,170 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+
+import {
+  advanceTimers,
+  getBeatLabels,
+  getBpmValue,
+  getLitBeatNumber,
+  launchApp,
+  pressButton,
+  pressTestId,
+  renderApp,
+  selectOption,
+} from "../support/appDriver";
+import { createServices } from "../support/createServices";
+
+const getPlayButton = () => screen.getByTestId("play-button");
+
+test("lights each beat in turn", async () => {
+  const { playFor } = await launchApp();
+  await pressButton("Play");
+  const litBeatNumbers = [];
+  for (let beatCount = 0; beatCount < 5; beatCount++) {
+    await playFor(500);
+    litBeatNumbers.push(getLitBeatNumber());
+  }
+  expect(litBeatNumbers).toEqual([1, 2, 3, 4, 1]);
+});
+
+test("a beat re-renders only the two cells that it changes", async () => {
+  const { playFor } = await launchApp();
+  await pressButton("Play");
+  await playFor(500);
+  const views = screen.root.findAll(
+    (node) =>
+      typeof node.type === "string" && node.props.testID !== "beat-light",
+  );
+  const previousProps = views.map((view) => view.props);
+
+  await playFor(500);
+
+  const renderedViews = views.filter(
+    (view, index) => view.props !== previousProps[index],
+  );
+  const expectedViews = screen
+    .getAllByTestId(/^beat-cell-[12]$/)
+    .flatMap((cell) => cell.findAll((node) => views.includes(node)));
+  expect(renderedViews.map((view) => views.indexOf(view))).toEqual(
+    expectedViews.map((view) => views.indexOf(view)),
+  );
+});
+
+test("Stop silences the click and clears the light", async () => {
+  const { playFor, clickEngine } = await launchApp();
+  await pressButton("Play");
+  await playFor(500);
+  await pressButton("Stop");
+  await playFor(2000);
+  expect(clickEngine.getOnsetTimesMs()).toHaveLength(1);
+  expect(getLitBeatNumber()).toBe(0);
+});
+
+test("a cell cycles normal, strong, silent, normal", async () => {
+  await launchApp();
+  const labels = [];
+  for (let tapCount = 0; tapCount < 3; tapCount++) {
+    await pressTestId("beat-cell-2");
+    labels.push(getBeatLabels()[1]);
+  }
+  expect(labels).toEqual([
+    "Beat 2, strong",
+    "Beat 2, silent",
+    "Beat 2, normal",
+  ]);
+});
+
+test("a subdivision chosen during playback starts on the next beat", async () => {
+  const { playFor, getClickIntervalsMs } = await launchApp();
+  await pressButton("Play");
+  await playFor(200);
+  await pressButton("Subdivision, Quarter");
+  await selectOption(/^Eighth/);
+  await playFor(1000);
+  expect(getClickIntervalsMs()).toEqual([500, 250, 250]);
+});
+
+test("the setup survives a restart, and playback does not", async () => {
+  const { restartApp } = await launchApp();
+  await pressButton("Play");
+  await pressButton("Sound, Click");
+  await selectOption(/^Rim/);
+  await restartApp();
+  expect(screen.getByRole("button", { name: "Sound, Rim" })).toBeOnTheScreen();
+  expect(getPlayButton()).toHaveAccessibleName("Play");
+});
+
+test.each([200, 201])(
+  "%i quick presses of Play leave screen and engine in agreement",
+  async (pressCount) => {
+    const { clickEngine, playFor } = await launchApp();
+    for (let index = 0; index < pressCount; index++) {
+      fireEvent.press(getPlayButton());
+      if (index % 7 === 0) await playFor(3);
+    }
+    await playFor(100);
+    const isPlaying = pressCount % 2 === 1;
+    expect(await clickEngine.getStatus()).toEqual({ isPlaying });
+    expect(getPlayButton()).toHaveAccessibleName(isPlaying ? "Stop" : "Play");
+  },
+);
+
+describe("a failed start", () => {
+  async function failStart() {
+    const app = await launchApp();
+    app.clickEngine.failNextStart();
+    await pressButton("Play");
+    return app;
+  }
+
+  test("returns to stopped with an error", async () => {
+    await failStart();
+    expect(getPlayButton()).toHaveAccessibleName("Play");
+    expect(screen.getByRole("alert")).toHaveTextContent(/Couldn’t start/);
+  });
+
+  test("is retried by the next Play", async () => {
+    const { playFor } = await failStart();
+    await pressButton("Play");
+    await playFor(500);
+    expect(getLitBeatNumber()).toBe(1);
+    expect(screen.queryByTestId("notice")).toBeNull();
+  });
+});
+
+test("an interruption stops playback, and nothing resumes it", async () => {
+  const { clickEngine, playFor } = await launchApp();
+  await pressButton("Play");
+  await playFor(500);
+  act(() => clickEngine.interrupt());
+  await playFor(5000);
+  expect(getPlayButton()).toHaveAccessibleName("Play");
+  expect(clickEngine.getOnsetTimesMs()).toHaveLength(1);
+});
+
+test("a recreated view shows the playback that continued without it", async () => {
+  const services = createServices();
+  await renderApp(services);
+  await pressButton("Play");
+  screen.unmount();
+  await renderApp(services);
+  expect(getPlayButton()).toHaveAccessibleName("Stop");
+  expect(screen.getByText("Screen stays on")).toBeOnTheScreen();
+});
+
+test("shows no default values while storage loads", async () => {
+  const services = createServices({ settings: { lastState: { bpm: 90 } } });
+  services.storage.delaysMs = [300, 300];
+  await renderApp(services);
+  expect(screen.queryByTestId("bpm-value")).toBeNull();
+  await advanceTimers(300);
+  expect(getBpmValue()).toHaveTextContent("90");
+});
+
+test("a refused screen lock is not reported as held, and playback continues", async () => {
+  const { keepAwake, playFor } = await launchApp();
+  keepAwake.isRefusing = true;
+  await pressButton("Play");
+  await playFor(500);
+  expect(screen.queryByText("Screen stays on")).toBeNull();
+  expect(getLitBeatNumber()).toBe(1);
+});

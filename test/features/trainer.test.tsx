@@ -1,0 +1,124 @@
+import { screen } from "@testing-library/react-native";
+
+import {
+  fillField,
+  getBpmValue,
+  getLitBeatNumber,
+  launchApp,
+  pressButton,
+  pressTestId,
+  selectOption,
+} from "../support/appDriver";
+
+/** Bar 1 ends at 4,100 ms and bar 2 at 6,500 ms. */
+async function startRamp(trainer = {}) {
+  const lastState = {
+    mode: "trainer",
+    trainer: {
+      startBpm: 60,
+      endBpm: 120,
+      step: 40,
+      barsPerStep: 1,
+      ...trainer,
+    },
+  };
+  const app = await launchApp({ settings: { lastState } });
+  await pressButton("Play");
+  return app;
+}
+
+test("accepts numbers as people type them", async () => {
+  await launchApp();
+  await selectOption("Trainer");
+  fillField("Start BPM", " 92,5 ");
+  fillField("End BPM", "90");
+  fillField("Step", ",5");
+  expect(screen.getByText("92.5 → 90, −0.5 every 4 bars")).toBeOnTheScreen();
+  expect(screen.getByText(/^Reaches 90 after 20 bars/)).toBeOnTheScreen();
+});
+
+test("explains each invalid field and does not start", async () => {
+  const { clickEngine } = await launchApp();
+  await selectOption("Trainer");
+  fillField("Step", "51");
+  fillField("Bars per step", "2.5");
+  await pressButton("Start");
+  expect(
+    screen.getAllByRole("alert").map((alert) => alert.props.children),
+  ).toEqual(["Must be from 0.1 to 50", "Use a whole number"]);
+  expect(await clickEngine.getStatus()).toEqual({ isPlaying: false });
+});
+
+test("closing the sheet changes nothing", async () => {
+  const { storage } = await launchApp();
+  await selectOption("Trainer");
+  fillField("Start BPM", "60");
+  await pressButton("Close");
+  expect(screen.getByRole("radio", { name: "Standard" })).toBeChecked();
+  expect(storage.writtenKeys).toEqual([]);
+});
+
+test("the banner shows the tempo, the target and the bar counter", async () => {
+  const { playFor } = await startRamp({ barsPerStep: 2 });
+  await playFor(4500);
+  expect(screen.getByTestId("trainer-banner")).toHaveTextContent(
+    /60 → 120 BPMBar 2 of 2 · next 100/,
+  );
+});
+
+test.each(["bpm-wheel", "bpm-up", "bpm-down", "tap-button"])(
+  "the ramp disables %s",
+  async (testId) => {
+    await startRamp();
+    expect(screen.getByTestId(testId)).toBeDisabled();
+  },
+);
+
+test("the number opens the Trainer sheet", async () => {
+  await startRamp();
+  await pressButton(/edit ramp/);
+  expect(screen.getByLabelText("End BPM")).toHaveDisplayValue("120");
+});
+
+test("an accent edit does not restart the ramp", async () => {
+  const { playFor } = await startRamp();
+  await playFor(4500);
+  await pressTestId("beat-cell-2");
+  await playFor(2400);
+  expect(getBpmValue()).toHaveTextContent("120");
+});
+
+test("Play restarts the ramp", async () => {
+  const { playFor } = await startRamp();
+  await playFor(4500);
+  await pressButton("Stop");
+  await pressButton("Play");
+  await playFor(500);
+  expect(getBpmValue()).toHaveTextContent("60");
+});
+
+test("Start during playback restarts the ramp on the next bar", async () => {
+  const { playFor, getClickIntervalsMs } = await startRamp();
+  await playFor(4500);
+  await selectOption("Trainer");
+  await pressButton("Start");
+  await playFor(3200);
+  expect(getClickIntervalsMs().slice(4)).toEqual([600, 600, 600, 600, 1000]);
+});
+
+test("exiting keeps the position in the bar", async () => {
+  const { playFor } = await startRamp();
+  await playFor(4800);
+  await pressButton("Exit Trainer");
+  await playFor(600);
+  expect(getLitBeatNumber()).toBe(3);
+});
+
+test("stopping at the end returns the screen to stopped", async () => {
+  const { playFor } = await startRamp({ endBpm: 100, endBehaviour: "stop" });
+  await playFor(6400);
+  expect(screen.getByText("Screen stays on")).toBeOnTheScreen();
+  await playFor(200);
+  expect(screen.getByTestId("play-button")).toHaveAccessibleName("Play");
+  expect(screen.queryByText("Screen stays on")).toBeNull();
+});

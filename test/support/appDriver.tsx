@@ -1,0 +1,77 @@
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  within,
+} from "@testing-library/react-native";
+
+import { App } from "../../src/app/App";
+import { createServices, type TestServices } from "./createServices";
+
+export async function advanceTimers(durationMs = 0) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+export async function renderApp(services: TestServices) {
+  render(<App services={services} />);
+  await advanceTimers();
+  return {
+    ...services,
+    /** Advances the audio clock. */
+    playFor: (durationMs: number) =>
+      act(async () => services.clickEngine.advance(durationMs)),
+    getClickIntervalsMs() {
+      const onsets = services.clickEngine.getOnsetTimesMs();
+      return onsets
+        .slice(1)
+        .map((timeMs, index) => Math.round(timeMs - onsets[index]));
+    },
+    restartApp() {
+      screen.unmount();
+      return renderApp({ ...createServices(), storage: services.storage });
+    },
+  };
+}
+
+export function launchApp(storedEntries: Record<string, unknown> = {}) {
+  return renderApp(createServices(storedEntries));
+}
+
+export async function pressTestId(testId: string) {
+  fireEvent.press(screen.getByTestId(testId));
+  await advanceTimers();
+}
+
+export async function pressButton(name: string | RegExp) {
+  fireEvent.press(screen.getByRole("button", { name }));
+  await advanceTimers();
+}
+
+export async function selectOption(name: string | RegExp) {
+  fireEvent.press(screen.getByRole("radio", { name }));
+  await advanceTimers();
+}
+
+export function fillField(label: string, text: string) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+}
+
+export function getBpmValue() {
+  return screen.getByTestId("bpm-value");
+}
+
+export function getBeatLabels(): string[] {
+  return screen
+    .getAllByTestId(/^beat-cell-/)
+    .map((cell) => cell.props.accessibilityLabel);
+}
+
+/** Returns 0 if no cell is lit. */
+export function getLitBeatNumber(): number {
+  return (
+    screen
+      .getAllByTestId(/^beat-cell-/)
+      .findIndex((cell) => within(cell).queryByTestId("beat-light")) + 1
+  );
+}

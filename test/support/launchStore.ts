@@ -1,0 +1,17 @@
+import { createStore } from "jotai";
+
+import { connectServices } from "../../src/app/connectServices";
+import { createServices, type TestServices } from "./createServices";
+
+export async function flushPromises() {
+  await jest.advanceTimersByTimeAsync(0);
+}
+
+/** The app without its screens, which is fast enough for property tests. */
+export async function launchStore(overrides: Partial<TestServices> = {}) {
+  const services = { ...createServices(), ...overrides };
+  const store = createStore();
+  const disconnect = connectServices(store, services);
+  await flushPromises();
+  return { ...services, store, disconnect };
+}
