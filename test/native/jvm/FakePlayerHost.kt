@@ -20,7 +20,7 @@ internal class FakePlayerHost : PlayerHost {
         get() = listOfNotNull(
             "output".takeIf { outputs.any(FakeOutput::isOpen) },
             "session".takeIf { isSessionActive },
-            "screen".takeIf { keepAwakeCalls.lastOrNull() == true },
+            "keepAwake".takeIf { keepAwakeCalls.lastOrNull() == true },
             "timer".takeIf { scheduledPoll != null },
         )
 
@@ -31,7 +31,7 @@ internal class FakePlayerHost : PlayerHost {
     }
 
     override fun beginSession() {
-        // A refusal can leave part of the session behind.
+        // A failed beginSession can leave the session partly acquired.
         isSessionActive = true
         check(canBeginSession) { "session refused" }
     }

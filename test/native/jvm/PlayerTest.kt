@@ -12,13 +12,13 @@ internal class PlayerTest(private val state: DoubleArray) {
     private val player = Player(host)
 
     @Test
-    fun `start holds the output and the session`() {
+    fun `start acquires the output and the session`() {
         player.start(state)
         assertEquals(listOf("output", "session", "timer"), host.heldResources)
     }
 
     @Test
-    fun `stop releases the session and the screen at once`() {
+    fun `stop releases the session and keep-awake immediately`() {
         startWithKeepAwake()
         player.sendSignal(Signal.STOP)
         assertEquals(listOf("output", "timer"), host.heldResources)
@@ -42,7 +42,7 @@ internal class PlayerTest(private val state: DoubleArray) {
     }
 
     @Test
-    fun `an interruption releases everything`() {
+    fun `an interruption releases every resource`() {
         startWithKeepAwake()
         player.sendSignal(Signal.INTERRUPTED)
         assertEquals(NO_RESOURCES, host.heldResources)
@@ -57,21 +57,21 @@ internal class PlayerTest(private val state: DoubleArray) {
     }
 
     @Test
-    fun `a failed open rejects start and leaves nothing behind`() {
+    fun `a failed open rejects start and leaks no resource`() {
         host.canOpenOutput = false
         assertFails("no device") { player.start(state) }
         assertEquals(NO_RESOURCES, host.heldResources)
     }
 
     @Test
-    fun `a refused session rejects start and leaves nothing behind`() {
+    fun `a refused session rejects start and leaks no resource`() {
         host.canBeginSession = false
         assertFails("session refused") { player.start(state) }
         assertEquals(NO_RESOURCES, host.heldResources)
     }
 
     @Test
-    fun `an invalid state rejects start and leaves nothing behind`() {
+    fun `an invalid state rejects start and leaks no resource`() {
         assertFails("length") { player.start(DoubleArray(0)) }
         assertEquals(NO_RESOURCES, host.heldResources)
     }
@@ -101,14 +101,14 @@ internal class PlayerTest(private val state: DoubleArray) {
     }
 
     @Test
-    fun `a failed start never takes the screen`() {
+    fun `a failed start never enables keep-awake`() {
         host.canOpenOutput = false
         assertFails("no device") { startWithKeepAwake() }
         assertEquals(emptyList(), host.keepAwakeCalls)
     }
 
     @Test
-    fun `a request that arrives after playback ended does not take the screen`() {
+    fun `a request that arrives after playback ended does not enable keep-awake`() {
         player.start(state)
         player.sendSignal(Signal.STOP)
         player.requestKeepAwake(true)
@@ -116,7 +116,7 @@ internal class PlayerTest(private val state: DoubleArray) {
     }
 
     @Test
-    fun `a quick stop and start takes the screen again`() {
+    fun `a quick stop and start enables keep-awake again`() {
         startWithKeepAwake()
         player.sendSignal(Signal.STOP)
         player.start(state)
@@ -124,7 +124,7 @@ internal class PlayerTest(private val state: DoubleArray) {
     }
 
     @Test
-    fun `the screen follows the request while playing`() {
+    fun `keep-awake follows the request while playing`() {
         player.start(state)
         player.requestKeepAwake(true)
         player.requestKeepAwake(false)
@@ -132,7 +132,7 @@ internal class PlayerTest(private val state: DoubleArray) {
     }
 
     @Test
-    fun `destroy releases everything while playing`() {
+    fun `destroy releases every resource while playing`() {
         startWithKeepAwake()
         player.destroy()
         assertEquals(NO_RESOURCES, host.heldResources)
