@@ -5,6 +5,12 @@ import type {
   ProcessorRequest,
 } from "./processorProtocol";
 
+interface ConnectionListener {
+  onEvents(values: number[]): void;
+  /** The core is gone, and will send no more events. */
+  onFailure(): void;
+}
+
 interface PendingCall {
   resolve(reply: ProcessorReply): void;
   reject(error: unknown): void;
@@ -18,7 +24,7 @@ export class ProcessorConnection {
   private readonly port: Promise<MessagePort>;
   private pollTimer?: ReturnType<typeof setTimeout>;
 
-  constructor(private readonly onEvents: (values: number[]) => void) {
+  constructor(private readonly listener: ConnectionListener) {
     this.port = this.connectProcessor();
     document.addEventListener("visibilitychange", () => this.sendVisibility(), {
       signal: this.lifetime.signal,
@@ -41,7 +47,7 @@ export class ProcessorConnection {
     });
   }
 
-  /** For calls that the core cannot refuse. A failed connection is reported by its `start`. */
+  /** For calls that the core cannot refuse. A failure reaches `start` or `onFailure`. */
   notifyCore(call: CoreCall): void {
     this.callCore(call).catch(() => {});
   }
@@ -50,16 +56,26 @@ export class ProcessorConnection {
     const node = await createClickNode(this.context);
     node.port.onmessage = ({ data }: MessageEvent<ProcessorReply>) =>
       this.handleReply(data);
-    node.onprocessorerror = ({ message }) => this.close(new Error(message));
+    node.onprocessorerror = ({ message }) => this.handleFailure(message);
     this.context.addEventListener(
       "statechange",
-      () => {
-        if (this.context.state === "running") return;
-        this.notifyCore({ type: "signal", signal: "interrupted" });
-      },
+      () => this.handleStateChange(),
       { signal: this.lifetime.signal },
     );
     return node.port;
+  }
+
+  private handleStateChange(): void {
+    if (this.context.state === "closed") {
+      this.handleFailure("AudioContext closed unexpectedly");
+    } else if (this.context.state !== "running") {
+      this.notifyCore({ type: "signal", signal: "interrupted" });
+    }
+  }
+
+  private handleFailure(message: string): void {
+    this.close(new Error(message));
+    this.listener.onFailure();
   }
 
   private sendVisibility(): void {
@@ -89,7 +105,7 @@ export class ProcessorConnection {
     // A call in flight may be a start, so only the last reply decides what follows.
     clearTimeout(this.pollTimer);
     if (this.pendingCalls.length === 0) this.schedulePoll(reply.pollDelayMs);
-    if (reply.eventValues.length > 0) this.onEvents(reply.eventValues);
+    if (reply.eventValues.length > 0) this.listener.onEvents(reply.eventValues);
   }
 
   private schedulePoll(delayMs: number | null): void {

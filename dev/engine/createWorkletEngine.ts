@@ -1,3 +1,4 @@
+import { encodeFailure } from "../../modules/click-engine/src/codec";
 import type { EngineTransport } from "../../modules/click-engine/src/createClickEngine";
 import { createClickEngine } from "../../modules/click-engine/src/createClickEngine";
 import type { ClickEngine } from "../../src/core/services/ClickEngine";
@@ -5,6 +6,7 @@ import { ProcessorConnection } from "./ProcessorConnection";
 
 function createWorkletTransport(): EngineTransport {
   let connection: ProcessorConnection | undefined;
+  let startState: readonly number[] = [];
   let eventListener: ((values: number[]) => void) | undefined;
 
   function getOpenConnection(): ProcessorConnection | undefined {
@@ -13,9 +15,13 @@ function createWorkletTransport(): EngineTransport {
 
   return {
     async start(state) {
+      startState = state;
       connection =
         getOpenConnection() ??
-        new ProcessorConnection((values) => eventListener?.(values));
+        new ProcessorConnection({
+          onEvents: (values) => eventListener?.(values),
+          onFailure: () => eventListener?.(encodeFailure(startState)),
+        });
       const reply = await connection.callCore({ type: "start", state });
       if (!reply.isPlaying) throw new Error("The audio output failed to open");
     },

@@ -1,7 +1,7 @@
 const MIN_ONSET_LEVEL = 0.02;
 const MIN_RISE_RATIO = 1.3;
-/** Under the 9.375 ms between the closest pulses that the engine plays. */
-const MIN_ONSET_GAP_MS = 6;
+/** A noisy sound's level can rise again within this time of its onset. */
+const MIN_ONSET_GAP_MS = 20;
 /** The level to exceed is taken this many whole milliseconds back, before any attack. */
 const REFERENCE_OFFSETS_MS = [2, 3, 4];
 const PEAK_WINDOW_MS = 5;
@@ -9,7 +9,7 @@ const PEAK_WINDOW_MS = 5;
 // Global lookups are slow inside Jest's sandbox.
 const { abs, floor, max } = Math;
 
-/** Finds clicks in streamed audio by their rise in level, to within 1 ms. */
+/** Finds clicks at least 25 ms apart in streamed audio, by their rise in level, to within 1 ms. */
 export class OnsetDetector {
   readonly onsetTimesMs: number[] = [];
 

@@ -161,3 +161,14 @@ test.each([
     new Set(["beat", "barComplete"]),
   );
 });
+
+test("a load does not cancel an earlier edit that is waiting for its beat", async () => {
+  const { beats } = await renderUpdates([
+    { atMs: 200, state: { bpm: 150 } },
+    { atMs: 300, load: true, state: { bpm: 60 } },
+    { atMs: 400, load: true, state: { bpm: 90 } },
+  ]);
+  expect(beats.slice(0, 5).map(({ bpm }) => bpm)).toEqual([
+    120, 150, 150, 150, 90,
+  ]);
+});

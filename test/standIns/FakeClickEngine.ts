@@ -72,7 +72,7 @@ export class FakeClickEngine implements ClickEngine {
     this.host.stallUntil(this.nowMs + durationMs);
   }
 
-  /** Detected in the rendered audio. Coinciding pulses are one onset. */
+  /** Detected in the rendered audio. Pulses under 25 ms apart can merge. */
   getOnsetTimesMs(): number[] {
     return [...this.detector.onsetTimesMs];
   }

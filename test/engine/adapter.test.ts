@@ -65,3 +65,12 @@ test("a listener gets nothing after unsubscribing", async () => {
   host.deliverEvents();
   expect(events).toEqual([]);
 });
+
+test("a start that the host refuses leaves no run behind", async () => {
+  const { host, engine, events } = await playFirstBeat();
+  host.start = () => Promise.reject(new Error("audio focus was denied"));
+  await expect(engine.start(STATE)).rejects.toThrow("denied");
+  await engine.update(STATE, { isLoad: true });
+  expect(events).toEqual([]);
+  expect(await engine.getStatus()).toEqual({ isPlaying: false });
+});
