@@ -1,0 +1,58 @@
+// The encoded state and event, with their values named.
+
+#ifndef WIRE_FORMAT_H
+#define WIRE_FORMAT_H
+
+#include <array>
+#include <bit>
+#include <cstring>
+#include <vector>
+
+#include "tw_engine.h"
+
+inline constexpr double kTrainerMode = 1;
+inline constexpr double kPolyMode = 2;
+
+inline constexpr double kBeatEvent = 0;
+inline constexpr double kStoppedEvent = 2;
+inline constexpr double kInterruptedEvent = 3;
+inline constexpr double kFailedEvent = 4;
+
+struct WireState {
+  double run_id = 1, revision = 0, load_count = 0, drift_seed = 0;
+  double mode = 0, bpm = 120, has_decimal_bpm = 1, has_count_in = 0;
+  double beats_per_bar = 4, subdivision = 0, swing_percent = 66, sound = 0;
+  double start_bpm = 400, end_bpm = 400, step = 5, bars_per_step = 1,
+         stops_at_end = 1;
+  double pulse_count_a = 1, pulse_count_b = 16, sound_a = 1, sound_b = 3;
+  double target_bpm = 100, amount_percent = 5, speed = 1;
+  std::array<double, 32> accents{};
+};
+
+struct WireEvent {
+  double type, run_id, revision, audio_clock_ms, heard_unix_ms;
+  double bar, beat, sub, accent, voice, bpm;
+  double bar_in_step, next_bpm, drift_target_bpm;
+};
+
+inline constexpr int kWireStateLength = sizeof(WireState) / sizeof(double);
+
+inline auto EncodeState(const WireState& state) {
+  return std::bit_cast<std::array<double, kWireStateLength>>(state);
+}
+
+inline std::vector<WireEvent> ReadDueEvents(TWEngine* engine,
+                                            double heard_frame,
+                                            double unix_time_ms) {
+  std::vector<WireEvent> events;
+  double values[TW_EVENT_BUFFER_LENGTH];
+  while (const int count = tw_read_events(engine, heard_frame, unix_time_ms,
+                                          values, TW_EVENT_BUFFER_LENGTH)) {
+    const size_t first_index = events.size();
+    events.resize(first_index + count * sizeof(double) / sizeof(WireEvent));
+    std::memcpy(&events[first_index], values, count * sizeof(double));
+  }
+  return events;
+}
+
+#endif  // WIRE_FORMAT_H
