@@ -28,8 +28,8 @@ function Backdrop(props: BottomSheetBackdropProps) {
       {...props}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
-      accessibilityLabel="Dismiss"
-      accessibilityHint="Closes the sheet"
+      accessibilityLabel="Close sheet"
+      accessibilityHint="Returns to the screen behind it"
     />
   );
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useAtomValue, useSetAtom } from "jotai";
-import { memo } from "react";
+import { memo, useState } from "react";
 import { StyleSheet } from "react-native";
 import Animated, {
   type SharedValue,
@@ -48,6 +48,8 @@ export const PresetRow = memo(function PresetRow({
   const isCurrent = useAtomValue(currentPresetIdAtom) === preset.id;
   const loadPreset = useSetAtom(loadPresetAtom);
   const deletePreset = useSetAtom(deletePresetAtom);
+  // The card moves with a swipe, so its release would otherwise count as a press.
+  const [isSwiping, setIsSwiping] = useState(false);
   const dragStyle = useAnimatedStyle(() => ({
     opacity: drag.get()?.fromIndex === index ? 0 : 1,
     transform: [
@@ -62,14 +64,17 @@ export const PresetRow = memo(function PresetRow({
 
   return (
     <Animated.View testID="preset-card" style={[styles.row, dragStyle]}>
-      <SwipeToDelete onDelete={() => deletePreset(preset.id)}>
+      <SwipeToDelete
+        onSwipingChange={setIsSwiping}
+        onDelete={() => deletePreset(preset.id)}
+      >
         <PresetCard
           preset={preset}
           isCurrent={isCurrent}
           minHeight={cardHeight}
           onMeasure={onMeasureCard}
-          onLoad={handleLoad}
-          onOpenMenu={() => onOpenMenu(preset)}
+          onLoad={isSwiping ? undefined : handleLoad}
+          onOpenMenu={isSwiping ? undefined : () => onOpenMenu(preset)}
         />
       </SwipeToDelete>
     </Animated.View>

@@ -1,5 +1,5 @@
-import { type PropsWithChildren, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import type { PropsWithChildren } from "react";
+import { StyleSheet } from "react-native";
 import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
 
 import { Card } from "../../../ui/Card";
@@ -9,6 +9,7 @@ import { radius, spacing } from "../../../ui/spacing";
 const DELETE_THRESHOLD = 96;
 
 interface SwipeToDeleteProps {
+  onSwipingChange: (isSwiping: boolean) => void;
   onDelete: () => void;
 }
 
@@ -21,21 +22,20 @@ function renderDeleteBackground() {
 }
 
 export function SwipeToDelete({
+  onSwipingChange,
   onDelete,
   children,
 }: PropsWithChildren<SwipeToDeleteProps>) {
-  const [isSwiping, setIsSwiping] = useState(false);
   return (
     <Swipeable
       renderRightActions={renderDeleteBackground}
       rightThreshold={DELETE_THRESHOLD}
-      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
-      onSwipeableClose={() => setIsSwiping(false)}
+      onSwipeableOpenStartDrag={() => onSwipingChange(true)}
+      onSwipeableClose={() => onSwipingChange(false)}
       onSwipeableOpen={onDelete}
       containerStyle={styles.container}
     >
-      {/* The card moves with the finger, so the release would otherwise count as a press. */}
-      <View pointerEvents={isSwiping ? "none" : "auto"}>{children}</View>
+      {children}
     </Swipeable>
   );
 }
