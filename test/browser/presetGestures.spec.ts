@@ -1,0 +1,85 @@
+import { expect } from "@playwright/test";
+
+import {
+  createPointer,
+  getCenter,
+  POINTER_TYPES,
+} from "../../scripts/browser/pointers";
+import { openApp, readStoredJson } from "../../scripts/browser/storedData";
+import { dragBetween, test } from "./fixtures";
+
+const NAMES = Array.from({ length: 60 }, (_, index) => `Song ${index}`);
+
+const getHandleCenter = (page, index: number) =>
+  getCenter(page.getByTestId("preset-handle").nth(index));
+
+function pollStoredNames(page) {
+  return expect.poll(async () =>
+    (await readStoredJson(page, "presets")).map(({ name }) => name),
+  );
+}
+
+test.beforeEach(async ({ page }) => {
+  await openApp(page, { presets: NAMES.map((name) => ({ name })) });
+  await page.getByTestId("open-presets").click();
+});
+
+for (const pointerType of POINTER_TYPES) {
+  test.describe(pointerType, () => {
+    test("a drag held at the edge scrolls to the end of the list", async ({
+      page,
+    }) => {
+      const pointer = await createPointer(page, pointerType);
+      const start = await getHandleCenter(page, 0);
+      await pointer.pressAt(start);
+      for (const y of [200, 500, 800]) await pointer.moveTo({ x: start.x, y });
+      await expect(page.getByText("Song 59")).toBeInViewport({
+        timeout: 60_000,
+      });
+      await page.waitForFunction(() => {
+        const list = document.querySelector("[data-testid=preset-list] > div");
+        return list.scrollTop + list.clientHeight >= list.scrollHeight - 1;
+      });
+      await pointer.release();
+      await pollStoredNames(page).toEqual([...NAMES.slice(1), NAMES[0]]);
+    });
+
+    test("a drag works after a swipe has deleted a card", async ({ page }) => {
+      const pointer = await createPointer(page, pointerType);
+      const { y } = await getHandleCenter(page, 0);
+      await dragBetween(pointer, { x: 290, y }, { x: 90, y });
+      await pollStoredNames(page).toEqual(NAMES.slice(1));
+      await dragBetween(
+        pointer,
+        await getHandleCenter(page, 0),
+        await getHandleCenter(page, 1),
+      );
+      await pollStoredNames(page).toEqual([
+        NAMES[2],
+        NAMES[1],
+        ...NAMES.slice(3),
+      ]);
+    });
+
+    test("an abandoned swipe neither deletes nor loads", async ({ page }) => {
+      const pointer = await createPointer(page, pointerType);
+      const { x, y } = await getHandleCenter(page, 0);
+      await dragBetween(pointer, { x: 290, y }, { x: 260, y });
+      await expect.poll(() => getHandleCenter(page, 0)).toEqual({ x, y });
+      await expect(page.getByTestId("preset-card-name").first()).toHaveText(
+        "Song 0",
+      );
+    });
+  });
+}
+
+test("a vertical touch on a card scrolls the list", async ({ page }) => {
+  await getHandleCenter(page, 0);
+  await dragBetween(
+    await createPointer(page, "touch"),
+    { x: 200, y: 630 },
+    { x: 200, y: 200 },
+  );
+  await expect(page.getByText("Song 0", { exact: true })).not.toBeInViewport();
+  await pollStoredNames(page).toEqual(NAMES);
+});
