@@ -1,5 +1,4 @@
 import { KeyboardAvoidingView, Modal, StyleSheet } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useReducedMotion } from "react-native-reanimated";
 
 import { SheetPanel, type SheetPanelProps } from "./SheetPanel";
@@ -30,9 +29,7 @@ export function Sheet({ isOpen, ...panelProps }: SheetProps) {
         onAccessibilityEscape={panelProps.onClose}
         style={styles.fill}
       >
-        <GestureHandlerRootView>
-          <SheetPanel {...panelProps} />
-        </GestureHandlerRootView>
+        <SheetPanel {...panelProps} />
       </KeyboardAvoidingView>
     </Modal>
   );

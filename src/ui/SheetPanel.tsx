@@ -6,12 +6,14 @@ import BottomSheet, {
 } from "@gorhom/bottom-sheet";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Card } from "./Card";
 import { IconButton } from "./IconButton";
 import { radius, sizes, spacing } from "./spacing";
 import { Text } from "./Text";
+import { useLayoutSize } from "./useLayoutSize";
 import { SheetOpenedContext } from "./useSheetAutoFocus";
 
 const SLIDE_ANIMATION = { duration: 220 };
@@ -44,7 +46,9 @@ function Handle() {
 
 export function SheetPanel({ title, onClose, children }: SheetPanelProps) {
   const insets = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
+  const windowSize = useWindowDimensions();
+  const [size, handleLayout] = useLayoutSize();
+  const { width, height } = size ?? windowSize;
   const [hasOpened, setHasOpened] = useState(false);
   const marginHorizontal = Math.max(
     insets.left,
@@ -52,38 +56,43 @@ export function SheetPanel({ title, onClose, children }: SheetPanelProps) {
     (width - sizes.maxContentWidth) / 2,
   );
   return (
-    <BottomSheet
-      // By default the sheet is one accessibility element, which hides its controls.
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      animationConfigs={SLIDE_ANIMATION}
-      backdropComponent={Backdrop}
-      backgroundComponent={Background}
-      handleComponent={Handle}
-      enablePanDownToClose
-      topInset={insets.top + spacing.sm}
-      onChange={() => setHasOpened(true)}
-      onClose={onClose}
-      style={{ marginHorizontal }}
-    >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View style={styles.header}>
-          <Text role="heading" variant="headline">
-            {title}
-          </Text>
-          <IconButton icon="close" label="Close" onPress={onClose} />
-        </View>
-        <View
-          style={[
-            styles.content,
-            { paddingBottom: insets.bottom + spacing.lg },
-          ]}
-        >
-          <SheetOpenedContext value={hasOpened}>{children}</SheetOpenedContext>
-        </View>
-      </BottomSheetScrollView>
-    </BottomSheet>
+    <GestureHandlerRootView onLayout={handleLayout}>
+      <BottomSheet
+        // By default the sheet is one accessibility element, which hides its controls.
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        animationConfigs={SLIDE_ANIMATION}
+        backdropComponent={Backdrop}
+        backgroundComponent={Background}
+        handleComponent={Handle}
+        enablePanDownToClose
+        // Not `topInset`: the library ignores a move to position 0, which the keyboard can cause.
+        maxDynamicContentSize={height - insets.top - spacing.sm}
+        onChange={() => setHasOpened(true)}
+        onClose={onClose}
+        style={{ marginHorizontal }}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View style={styles.header}>
+            <Text role="heading" variant="headline">
+              {title}
+            </Text>
+            <IconButton icon="close" label="Close" onPress={onClose} />
+          </View>
+          <View
+            style={[
+              styles.content,
+              { paddingBottom: insets.bottom + spacing.lg },
+            ]}
+          >
+            <SheetOpenedContext value={hasOpened}>
+              {children}
+            </SheetOpenedContext>
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </GestureHandlerRootView>
   );
 }
 
