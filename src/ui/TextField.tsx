@@ -1,8 +1,9 @@
-import { useState } from "react";
+import { type RefObject, useRef, useState } from "react";
 import {
   Pressable,
   StyleSheet,
   TextInput,
+  type TextInputInstance,
   type TextInputProps,
   View,
 } from "react-native";
@@ -12,7 +13,6 @@ import { radius, spacing } from "./spacing";
 import { Text } from "./Text";
 import { type ColorRole, typography } from "./theme";
 import { useTheme } from "./ThemeProvider";
-import { useSheetAutoFocus } from "./useSheetAutoFocus";
 
 interface TextFieldProps extends Omit<
   TextInputProps,
@@ -20,6 +20,7 @@ interface TextFieldProps extends Omit<
 > {
   label: string;
   error?: string;
+  ref?: RefObject<TextInputInstance | null>;
 }
 
 function getBorderColor(hasError: boolean, isFocused: boolean): ColorRole {
@@ -29,14 +30,10 @@ function getBorderColor(hasError: boolean, isFocused: boolean): ColorRole {
   return isFocused ? "primary" : "outline";
 }
 
-export function TextField({
-  label,
-  error,
-  autoFocus = false,
-  ...props
-}: TextFieldProps) {
+export function TextField({ label, error, ref, ...props }: TextFieldProps) {
   const { colors } = useTheme();
-  const inputRef = useSheetAutoFocus(autoFocus);
+  const defaultRef = useRef<TextInputInstance>(null);
+  const inputRef = ref ?? defaultRef;
   const [isFocused, setIsFocused] = useState(false);
   const borderColor = colors[getBorderColor(error !== undefined, isFocused)];
   return (

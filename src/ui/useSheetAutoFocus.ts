@@ -7,15 +7,15 @@ export const SheetOpenedContext = createContext(false);
  * Returns a ref for an input that takes the focus once its sheet has slid in.
  * `autoFocus` is too early: the input is still off screen, in an unfocused window.
  */
-export function useSheetAutoFocus(isEnabled = true) {
+export function useSheetAutoFocus() {
   const inputRef = useRef<TextInputInstance>(null);
   const hasSheetOpened = useContext(SheetOpenedContext);
 
   useEffect(() => {
-    if (isEnabled && hasSheetOpened) {
+    if (hasSheetOpened) {
       inputRef.current?.focus();
     }
-  }, [isEnabled, hasSheetOpened]);
+  }, [hasSheetOpened]);
 
   return inputRef;
 }

@@ -49,6 +49,18 @@ test("a beat re-renders only the two cells that it changes", async () => {
   );
 });
 
+test("the only beat of a one-beat bar blinks", async () => {
+  const { playFor } = await launchApp({
+    settings: { lastState: { meterNum: 1 } },
+  });
+  await pressButton("Play");
+  await playFor(100);
+  await advanceTimers(250);
+  expect(getLitBeatNumber()).toBe(0);
+  await playFor(500);
+  expect(getLitBeatNumber()).toBe(1);
+});
+
 test("Stop silences the click and clears the light", async () => {
   const { playFor, clickEngine } = await launchApp();
   await pressButton("Play");

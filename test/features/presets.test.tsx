@@ -60,6 +60,15 @@ describe("saving", () => {
     expect(screen.getByTestId("preset-name").props.children).toBe(name);
   });
 
+  test("keeps a typed name when the sheet is dismissed", async () => {
+    await openList();
+    await pressButton("Save current");
+    fillField("Name", "Encore");
+    await pressButton("Close");
+    await pressButton("Save current");
+    expect(screen.getByLabelText("Name")).toHaveDisplayValue("Encore");
+  });
+
   test("refuses a name that is taken", async () => {
     const { storage } = await openList();
     await saveCurrent(" Waltz ");

@@ -58,6 +58,15 @@ test("closing the sheet changes nothing", async () => {
   expect(storage.writtenKeys).toEqual([]);
 });
 
+test("typed text is still there after the sheet was dismissed", async () => {
+  await launchApp();
+  await selectOption("Trainer");
+  fillField("Start BPM", "60");
+  await pressButton("Close");
+  await selectOption("Trainer");
+  expect(screen.getByLabelText("Start BPM")).toHaveDisplayValue("60");
+});
+
 test("the banner shows the tempo, the target and the bar counter", async () => {
   const { playFor } = await startRamp({ barsPerStep: 2 });
   await playFor(4500);

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useAtomValue, useSetAtom } from "jotai";
-import { useState } from "react";
-import { View } from "react-native";
+import { useRef, useState } from "react";
+import { type TextInputInstance, View } from "react-native";
 
 import {
   accentsAtom,
@@ -36,6 +36,7 @@ export function MeterScreen() {
     formatGrouping(savedMeter.grouping),
   );
   const [wasSubmitted, setWasSubmitted] = useState(false);
+  const groupingRef = useRef<TextInputInstance>(null);
   const grouping = parseGrouping(groupingText, meterNum);
 
   function selectCommonMeter(meter: Meter) {
@@ -55,6 +56,9 @@ export function MeterScreen() {
     if (grouping.isValid) {
       saveMeter({ meterNum, meterDen, grouping: grouping.value });
       navigation.goBack();
+    } else {
+      // The field and its error may be scrolled out of view.
+      groupingRef.current?.focus();
     }
   }
 
@@ -87,6 +91,7 @@ export function MeterScreen() {
         onSelect={setMeterDen}
       />
       <TextField
+        ref={groupingRef}
         label="Grouping (optional)"
         value={groupingText}
         onChangeText={setGroupingText}

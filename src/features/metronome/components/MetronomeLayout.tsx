@@ -26,6 +26,16 @@ const MIN_TWO_COLUMN_WIDTH = 640;
 /** Below this height, at the default text size, the chips join the part that scrolls. */
 const MIN_REGULAR_HEIGHT = 660;
 
+/** Enough for Drift with 32 beats, at the default text size. */
+const MAX_TWO_COLUMN_HEIGHT = 660;
+
+function getBeatCellHeight(isCompact: boolean, hasTwoColumns: boolean): number {
+  if (isCompact) {
+    return sizes.touchTarget;
+  }
+  return hasTwoColumns ? 200 : 84;
+}
+
 interface MetronomeLayoutProps {
   onEditTempo: () => void;
   onEditTrainer: () => void;
@@ -52,7 +62,13 @@ export function MetronomeLayout({
   return (
     <View
       role="main"
-      style={[styles.columns, hasTwoColumns && styles.twoColumns]}
+      style={[
+        styles.columns,
+        hasTwoColumns && [
+          styles.twoColumns,
+          { maxHeight: MAX_TWO_COLUMN_HEIGHT * fontScale },
+        ],
+      ]}
     >
       {hasTwoColumns && <View style={styles.tempoColumn}>{tempoControl}</View>}
       <View style={styles.mainColumn}>
@@ -67,7 +83,10 @@ export function MetronomeLayout({
         >
           <RestoreDecimalsButton />
           <ModeSelector onSelectTrainer={onEditTrainer} />
-          <ModePanel isCompact={isCompact} onEditTrainer={onEditTrainer} />
+          <ModePanel
+            beatCellHeight={getBeatCellHeight(isCompact, hasTwoColumns)}
+            onEditTrainer={onEditTrainer}
+          />
           {isCompact && <SetupChips />}
         </ScrollView>
         {hasTwoColumns ? <View style={styles.spacer} /> : tempoControl}
@@ -89,7 +108,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.xs,
   },
-  twoColumns: { maxWidth: 1000, maxHeight: 520 },
+  twoColumns: { maxWidth: 1000 },
   tempoColumn: { flex: 1, paddingVertical: spacing.sm },
   mainColumn: { flex: 1, gap: spacing.sm },
   setup: { flexGrow: 0 },

@@ -13,14 +13,12 @@ import { BeatRow } from "../../meter/components/BeatRow";
 import { VoiceDial } from "../../polyrhythm/components/VoiceDial";
 import { TrainerBanner } from "../../trainer/components/TrainerBanner";
 
-const TALL_CELL_HEIGHT = 80;
-
 interface ModePanelProps {
-  isCompact: boolean;
+  beatCellHeight: number;
   onEditTrainer: () => void;
 }
 
-export function ModePanel({ isCompact, onEditTrainer }: ModePanelProps) {
+export function ModePanel({ beatCellHeight, onEditTrainer }: ModePanelProps) {
   const trainer = useAtomValue(activeTrainerAtom);
   const poly = useAtomValue(activePolyAtom);
   const drift = useAtomValue(activeDriftAtom);
@@ -38,9 +36,7 @@ export function ModePanel({ isCompact, onEditTrainer }: ModePanelProps) {
     <>
       {trainer && <TrainerBanner trainer={trainer} onEdit={onEditTrainer} />}
       {drift && <DriftPanel drift={drift} />}
-      <BeatRow
-        cellHeight={isCompact || drift ? sizes.touchTarget : TALL_CELL_HEIGHT}
-      />
+      <BeatRow cellHeight={drift ? sizes.touchTarget : beatCellHeight} />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { useReducer } from "react";
+import { useEffect, useReducer, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
@@ -35,6 +35,19 @@ export function PresetList({ presets, onOpenMenu }: PresetListProps) {
     });
   const draggedPreset =
     draggedIndex === null ? undefined : presets[draggedIndex];
+
+  // A new preset goes last, which may be out of view.
+  const previousPresets = useRef(presets);
+  useEffect(() => {
+    const { current: previous } = previousPresets;
+    if (
+      presets.length > previous.length &&
+      presets.at(-1) !== previous.at(-1)
+    ) {
+      listRef.current?.scrollToEnd({ animated: false });
+    }
+    previousPresets.current = presets;
+  }, [presets, listRef]);
 
   return (
     <View testID="preset-list" onLayout={handleLayout} style={styles.viewport}>

@@ -29,6 +29,7 @@ export function PresetMenu({ preset, onDone }: PresetMenuProps) {
   const [page, setPage] = useState<"actions" | "rename" | "overwrite">(
     "actions",
   );
+  const [nameText, setNameText] = useState(preset.name);
   const index = presets.findIndex(({ id }) => id === preset.id);
 
   function runAndClose(action: () => void) {
@@ -40,7 +41,9 @@ export function PresetMenu({ preset, onDone }: PresetMenuProps) {
     case "rename":
       return (
         <PresetNameForm
-          preset={preset}
+          presetId={preset.id}
+          text={nameText}
+          onChangeText={setNameText}
           onSubmit={(name) => runAndClose(() => renamePreset(preset.id, name))}
         />
       );

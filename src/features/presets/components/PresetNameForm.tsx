@@ -3,29 +3,36 @@ import { useState } from "react";
 
 import { retainedPresetsAtom } from "../../../atoms/presetEditAtoms";
 import { parsePresetName } from "../../../core/presets/presetName";
-import type { Preset } from "../../../models/Preset";
 import { Button } from "../../../ui/Button";
 import { TextField } from "../../../ui/TextField";
+import { useSheetAutoFocus } from "../../../ui/useSheetAutoFocus";
 
 interface PresetNameFormProps {
   /** The preset being renamed, whose own name is no clash. */
-  preset?: Preset;
+  presetId?: string;
+  text: string;
+  onChangeText: (text: string) => void;
   onSubmit: (name: string) => void;
 }
 
-export function PresetNameForm({ preset, onSubmit }: PresetNameFormProps) {
+export function PresetNameForm({
+  presetId,
+  text,
+  onChangeText,
+  onSubmit,
+}: PresetNameFormProps) {
   const retainedPresets = useAtomValue(retainedPresetsAtom);
-  const [text, setText] = useState(preset?.name ?? "");
+  const inputRef = useSheetAutoFocus();
   const [error, setError] = useState<string>();
 
   function editText(nextText: string) {
-    setText(nextText);
+    onChangeText(nextText);
     setError(undefined);
   }
 
   function submitForm() {
     const takenNames = retainedPresets
-      .filter(({ id }) => id !== preset?.id)
+      .filter(({ id }) => id !== presetId)
       .map(({ name }) => name);
     const name = parsePresetName(text, takenNames);
     setError(name.message);
@@ -37,13 +44,13 @@ export function PresetNameForm({ preset, onSubmit }: PresetNameFormProps) {
   return (
     <>
       <TextField
+        ref={inputRef}
         label="Name"
         value={text}
         onChangeText={editText}
         onSubmitEditing={submitForm}
         submitBehavior="submit"
         enterKeyHint="done"
-        autoFocus
         selectTextOnFocus
         error={error}
       />

@@ -1,4 +1,4 @@
-import { useAtomValue, useSetAtom } from "jotai";
+import { atom, useAtom, useAtomValue, useSetAtom } from "jotai";
 
 import {
   isPresetLimitReachedAtom,
@@ -11,6 +11,9 @@ import { ErrorText } from "../../../ui/ErrorText";
 import { Text } from "../../../ui/Text";
 import { PresetNameForm } from "./PresetNameForm";
 
+/** An atom, so that a typed name outlives a dismissed sheet. */
+const nameDraftAtom = atom("");
+
 interface SavePresetFormProps {
   onDone: () => void;
 }
@@ -18,10 +21,12 @@ interface SavePresetFormProps {
 export function SavePresetForm({ onDone }: SavePresetFormProps) {
   const state = useAtomValue(engineStateAtom);
   const isLimitReached = useAtomValue(isPresetLimitReachedAtom);
+  const [nameText, setNameText] = useAtom(nameDraftAtom);
   const savePreset = useSetAtom(savePresetAtom);
 
   function handleSubmit(name: string) {
     savePreset(name);
+    setNameText("");
     onDone();
   }
 
@@ -35,7 +40,11 @@ export function SavePresetForm({ onDone }: SavePresetFormProps) {
   return (
     <>
       <Text color="onSurfaceVariant">{describeState(state)}</Text>
-      <PresetNameForm onSubmit={handleSubmit} />
+      <PresetNameForm
+        text={nameText}
+        onChangeText={setNameText}
+        onSubmit={handleSubmit}
+      />
     </>
   );
 }

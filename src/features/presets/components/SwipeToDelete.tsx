@@ -8,6 +8,9 @@ import { radius, spacing } from "../../../ui/spacing";
 
 const DELETE_THRESHOLD = 96;
 
+/** Critically damped. The default spring takes over half a second to come to rest. */
+const SPRING = { mass: 1, stiffness: 1600, damping: 80 };
+
 interface SwipeToDeleteProps {
   onSwipingChange: (isSwiping: boolean) => void;
   onDelete: () => void;
@@ -29,6 +32,7 @@ export function SwipeToDelete({
   return (
     <Swipeable
       renderRightActions={renderDeleteBackground}
+      animationOptions={SPRING}
       rightThreshold={DELETE_THRESHOLD}
       onSwipeableOpenStartDrag={() => onSwipingChange(true)}
       onSwipeableClose={() => onSwipingChange(false)}

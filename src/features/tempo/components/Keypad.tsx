@@ -9,6 +9,7 @@ import { Touchable } from "../../../ui/Touchable";
 const BACKSPACE = "⌫";
 const PORTRAIT_ROWS = ["123", "456", "789", `.0${BACKSPACE}`];
 const LANDSCAPE_ROWS = [`12345${BACKSPACE}`, "67890."];
+const MIN_PORTRAIT_HEIGHT = 500;
 const KEY_LABELS: Record<string, string> = {
   ".": "Decimal point",
   [BACKSPACE]: "Backspace",
@@ -21,27 +22,31 @@ interface KeypadProps {
 
 export function Keypad({ onType, onBackspace }: KeypadProps) {
   const { colors } = useTheme();
-  const { width, height } = useWindowDimensions();
+  const { height } = useWindowDimensions();
   return (
     <View style={styles.keypad}>
-      {(width > height ? LANDSCAPE_ROWS : PORTRAIT_ROWS).map((row) => (
-        <View key={row} style={styles.row}>
-          {Array.from(row, (key) => (
-            <Touchable
-              key={key}
-              aria-label={KEY_LABELS[key] ?? key}
-              onPress={() => (key === BACKSPACE ? onBackspace() : onType(key))}
-              style={[styles.key, { backgroundColor: colors.surfaceHigh }]}
-            >
-              {key === BACKSPACE ? (
-                <Icon name="backspace-outline" color="onSurface" />
-              ) : (
-                <Text variant="input">{key}</Text>
-              )}
-            </Touchable>
-          ))}
-        </View>
-      ))}
+      {(height < MIN_PORTRAIT_HEIGHT ? LANDSCAPE_ROWS : PORTRAIT_ROWS).map(
+        (row) => (
+          <View key={row} style={styles.row}>
+            {Array.from(row, (key) => (
+              <Touchable
+                key={key}
+                aria-label={KEY_LABELS[key] ?? key}
+                onPress={() =>
+                  key === BACKSPACE ? onBackspace() : onType(key)
+                }
+                style={[styles.key, { backgroundColor: colors.surfaceHigh }]}
+              >
+                {key === BACKSPACE ? (
+                  <Icon name="backspace-outline" color="onSurface" />
+                ) : (
+                  <Text variant="input">{key}</Text>
+                )}
+              </Touchable>
+            ))}
+          </View>
+        ),
+      )}
     </View>
   );
 }

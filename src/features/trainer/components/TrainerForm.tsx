@@ -1,20 +1,16 @@
-import { useAtomValue, useSetAtom } from "jotai";
+import { useSetAtom } from "jotai";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { startTrainerAtom } from "../../../atoms/modeAtoms";
-import { engineStateAtom } from "../../../atoms/settingsAtoms";
-import {
-  formatTrainerForm,
-  parseTrainerForm,
-  type TrainerFormValues,
-} from "../../../core/trainer/trainerForm";
-import { createDefaultTrainer, END_BEHAVIOURS } from "../../../models/Trainer";
+import { parseTrainerForm } from "../../../core/trainer/trainerForm";
+import { END_BEHAVIOURS } from "../../../models/Trainer";
 import { Button } from "../../../ui/Button";
 import { SegmentedControl } from "../../../ui/SegmentedControl";
 import { spacing } from "../../../ui/spacing";
 import { Text } from "../../../ui/Text";
 import { TextField } from "../../../ui/TextField";
+import { useTrainerDraft } from "../hooks/useTrainerDraft";
 import { RampSummary } from "./RampSummary";
 
 const FIELDS = [
@@ -31,17 +27,10 @@ interface TrainerFormProps {
 }
 
 export function TrainerForm({ onDone }: TrainerFormProps) {
-  const state = useAtomValue(engineStateAtom);
   const startTrainer = useSetAtom(startTrainerAtom);
-  const [values, setValues] = useState(() =>
-    formatTrainerForm(state.trainer ?? createDefaultTrainer(state.bpm)),
-  );
+  const [values, editValues] = useTrainerDraft();
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const { trainer, errors } = parseTrainerForm(values);
-
-  function editValues(changes: Partial<TrainerFormValues>) {
-    setValues((previous) => ({ ...previous, ...changes }));
-  }
 
   function submitForm() {
     setWasSubmitted(true);

@@ -83,3 +83,12 @@ test("a vertical touch on a card scrolls the list", async ({ page }) => {
   await expect(page.getByText("Song 0", { exact: true })).not.toBeInViewport();
   await pollStoredNames(page).toEqual(NAMES);
 });
+
+test("a new preset is scrolled into view", async ({ page }) => {
+  await page.getByRole("button", { name: "Save current" }).click();
+  await expect(page.getByLabel("Name")).toBeFocused();
+  await page.keyboard.type("Encore\n");
+  await expect(
+    page.getByRole("button", { name: /^Load Encore/ }),
+  ).toBeInViewport();
+});
