@@ -73,6 +73,14 @@ describe("settings", () => {
   });
 });
 
+test("damaged text inside lastState keeps the preferences on both sides of it", () => {
+  const text = JSON.stringify(release.settings).replace('"bpm"', '"bpm');
+  expect(settingsCodec.decode(text)).toEqual({
+    value: { ...release.settings, lastState: DEFAULT_SETTINGS.lastState },
+    wasRepaired: true,
+  });
+});
+
 describe("presets", () => {
   const [first, ...others] = release.presets;
 
@@ -98,6 +106,22 @@ describe("presets", () => {
       const { value, wasRepaired } = presetsCodec.decode(truncated);
       expect(JSON.parse(presetsCodec.encode(value))).toEqual(complete);
       expect(wasRepaired).toBe(true);
+    }
+  });
+
+  test("a damaged character at any index costs one record at most", () => {
+    const text = JSON.stringify(release.presets);
+    const expectedStates = release.presets.map(({ state }) =>
+      JSON.stringify(state),
+    );
+    for (let index = 0; index < text.length; index++) {
+      const { value } = presetsCodec.decode(
+        `${text.slice(0, index)}\0${text.slice(index + 1)}`,
+      );
+      const intact = value.filter(({ state }) =>
+        expectedStates.includes(JSON.stringify(state)),
+      );
+      expect(intact.length).toBeGreaterThanOrEqual(release.presets.length - 1);
     }
   });
 

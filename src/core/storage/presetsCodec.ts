@@ -1,19 +1,23 @@
-import { Allow, parse as parsePartialJson } from "partial-json";
 import * as v from "valibot";
 
 import { createPresetId, type Preset, PresetSchema } from "../../models/Preset";
+import { parseLeadingJson } from "./parseLeadingJson";
 import type { Decoded, StorageCodec } from "./StorageCodec";
 
-const RecordsSchema = v.array(v.unknown());
-const StoredRecordsSchema = v.pipe(v.string(), v.parseJson(), RecordsSchema);
+const StoredRecordsSchema = v.pipe(
+  v.string(),
+  v.parseJson(),
+  v.array(v.unknown()),
+);
 
-/** Returns the complete records that precede the damage in a truncated array. */
-function recoverRecords(text: string): unknown[] {
-  try {
-    return v.parse(RecordsSchema, parsePartialJson(text, Allow.ARR));
-  } catch {
-    return [];
-  }
+/** No nested object has these keys, and a quote inside a name is escaped. */
+const RECORD_START_PATTERN = /(?=\{"(?:id|name)":)/;
+
+function recoverRecords(damagedText: string): unknown[] {
+  return damagedText
+    .split(RECORD_START_PATTERN)
+    .filter((part) => RECORD_START_PATTERN.test(part))
+    .map(parseLeadingJson);
 }
 
 function assignUniqueIds(presets: readonly Preset[]): Preset[] {

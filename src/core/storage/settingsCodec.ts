@@ -7,16 +7,23 @@ import {
   SettingsSchema,
 } from "../../models/Settings";
 import { quantizeSettings } from "../tempo/stateTempo";
+import { parseLeadingJson } from "./parseLeadingJson";
 import type { Decoded, StorageCodec } from "./StorageCodec";
 
 const StoredObjectSchema = v.pipe(v.string(), v.parseJson(), JsonObjectSchema);
 
+function recoverFields(damagedText: string): [string, unknown][] {
+  return Object.keys(SettingsSchema.entries).map((key) => {
+    const [, textAfterKey = ""] = damagedText.split(`"${key}":`);
+    return [key, parseLeadingJson(textAfterKey)];
+  });
+}
+
 function decodeSettings(text: string): Decoded<Settings> {
   const stored = v.safeParse(StoredObjectSchema, text);
-  if (!stored.success) {
-    return { value: DEFAULT_SETTINGS, wasRepaired: true };
-  }
-  const fields = Object.entries(stored.output);
+  const fields = stored.success
+    ? Object.entries(stored.output)
+    : recoverFields(text);
   const validFields = fields.filter(([key, value]) =>
     v.is(SettingsSchema, { [key]: value }),
   );
@@ -24,7 +31,7 @@ function decodeSettings(text: string): Decoded<Settings> {
     value: quantizeSettings(
       v.parse(SettingsSchema, Object.fromEntries(validFields)),
     ),
-    wasRepaired: validFields.length < fields.length,
+    wasRepaired: !stored.success || validFields.length < fields.length,
   };
 }
 
