@@ -5,7 +5,7 @@ import { MAX_PRESET_COUNT } from "../models/limits";
 import { createPresetId, createTimestamp, type Preset } from "../models/Preset";
 import { presetsAtom, unroundedStateAtom } from "./currentPresetAtoms";
 import { deletedPresetsAtom } from "./presetDeletionAtoms";
-import { currentPresetIdAtom, engineStateAtom } from "./settingsAtoms";
+import { currentPresetIdAtom } from "./settingsAtoms";
 import { storedPresets } from "./storageAtoms";
 
 export const arePresetsLoadedAtom = atom(
@@ -27,7 +27,7 @@ export const savePresetAtom = atom(null, (get, set, name: string) => {
   const preset: Preset = {
     id: createPresetId(),
     name,
-    state: get(engineStateAtom),
+    state: get(unroundedStateAtom),
     createdAt: timestamp,
     updatedAt: timestamp,
   };
@@ -54,10 +54,7 @@ export const renamePresetAtom = atom(
 );
 
 export const overwritePresetAtom = atom(null, (get, set, id: string) => {
-  const isCurrent = id === get(currentPresetIdAtom);
-  set(updatePresetAtom, id, {
-    state: get(isCurrent ? unroundedStateAtom : engineStateAtom),
-  });
+  set(updatePresetAtom, id, { state: get(unroundedStateAtom) });
   set(currentPresetIdAtom, id);
 });
 

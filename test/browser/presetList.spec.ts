@@ -73,6 +73,29 @@ for (const pointerType of POINTER_TYPES) {
   });
 }
 
+test("a card can be loaded after a cancelled swipe", async ({ page }) => {
+  const { x, y } = await getHandleCenter(page, 0);
+  const client = await page.context().newCDPSession(page);
+  for (const [type, touchX] of [
+    ["touchStart", 290],
+    ["touchMove", 260],
+    ["touchMove", 250],
+    ["touchMove", 240],
+  ]) {
+    await client.send("Input.dispatchTouchEvent", {
+      type,
+      touchPoints: [{ x: touchX, y }],
+    });
+  }
+  await client.send("Input.dispatchTouchEvent", {
+    type: "touchCancel",
+    touchPoints: [],
+  });
+  await expect.poll(() => getHandleCenter(page, 0)).toEqual({ x, y });
+  await page.touchscreen.tap(200, y);
+  await expect(page.getByTestId("preset-name")).toHaveText("Song 0");
+});
+
 test("a vertical touch on a card scrolls the list", async ({ page }) => {
   await getHandleCenter(page, 0);
   await dragBetween(

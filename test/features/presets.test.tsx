@@ -216,6 +216,13 @@ describe("a preset with tenths while decimals are off", () => {
     expect(screen.getByText("2 of 3")).toBeOnTheScreen();
   });
 
+  test("is saved under a new name with its tenths", async () => {
+    const { storage } = await loadNightDrive();
+    await pressTestId("open-presets");
+    await saveCurrent("Copy");
+    expect(storage.readJson("presets").at(-1).state.bpm).toBe(127.3);
+  });
+
   test("is restored in one tap", async () => {
     await loadNightDrive();
     await pressButton("Saved as 127.3 · Turn on decimals");

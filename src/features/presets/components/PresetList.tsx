@@ -13,8 +13,8 @@ import { CARD_GAP, PresetRow } from "./PresetRow";
 
 const MIN_CARD_HEIGHT = 80;
 
-function keepTallest(tallest: number, measured: number): number {
-  return Math.max(tallest, Math.floor(measured));
+function updateMaxHeight(maxHeight: number, measuredHeight: number): number {
+  return Math.max(maxHeight, Math.floor(measuredHeight));
 }
 
 interface PresetListProps {
@@ -24,7 +24,10 @@ interface PresetListProps {
 
 export function PresetList({ presets, onOpenMenu }: PresetListProps) {
   // Every card is as tall as the tallest, so a row's index follows from its position.
-  const [cardHeight, measureCard] = useReducer(keepTallest, MIN_CARD_HEIGHT);
+  const [cardHeight, measureCard] = useReducer(
+    updateMaxHeight,
+    MIN_CARD_HEIGHT,
+  );
   const rowHeight = cardHeight + CARD_GAP;
   const [size, handleLayout] = useLayoutSize();
   const { gesture, listRef, handleScroll, drag, draggedIndex } =

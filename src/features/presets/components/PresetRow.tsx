@@ -63,7 +63,12 @@ export const PresetRow = memo(function PresetRow({
   }
 
   return (
-    <Animated.View testID="preset-card" style={[styles.row, dragStyle]}>
+    <Animated.View
+      testID="preset-card"
+      // A cancelled swipe reports no close.
+      onTouchStart={() => setIsSwiping(false)}
+      style={[styles.row, dragStyle]}
+    >
       <SwipeToDelete
         onSwipingChange={setIsSwiping}
         onDelete={() => deletePreset(preset.id)}

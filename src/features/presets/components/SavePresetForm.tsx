@@ -1,10 +1,10 @@
 import { atom, useAtom, useAtomValue, useSetAtom } from "jotai";
 
+import { unroundedStateAtom } from "../../../atoms/currentPresetAtoms";
 import {
   isPresetLimitReachedAtom,
   savePresetAtom,
 } from "../../../atoms/presetEditAtoms";
-import { engineStateAtom } from "../../../atoms/settingsAtoms";
 import { describeState } from "../../../core/presets/presetSummary";
 import { MAX_PRESET_COUNT } from "../../../models/limits";
 import { ErrorText } from "../../../ui/ErrorText";
@@ -19,7 +19,7 @@ interface SavePresetFormProps {
 }
 
 export function SavePresetForm({ onDone }: SavePresetFormProps) {
-  const state = useAtomValue(engineStateAtom);
+  const state = useAtomValue(unroundedStateAtom);
   const isLimitReached = useAtomValue(isPresetLimitReachedAtom);
   const [nameText, setNameText] = useAtom(nameDraftAtom);
   const savePreset = useSetAtom(savePresetAtom);

@@ -84,7 +84,6 @@ export function useReorderGesture({
   }
 
   const gesture = usePanGesture({
-    testID: "preset-reorder-gesture",
     activeOffsetY: [-4, 4],
     maxPointers: 1,
     onBegin: (event) => touchDownY.set(event.y),
