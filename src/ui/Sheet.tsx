@@ -9,7 +9,7 @@ interface SheetProps extends SheetPanelProps {
 
 /**
  * The native modal confines screen readers to the sheet and handles Android's
- * back gesture. It mounts its children on opening, so a form starts afresh.
+ * back gesture. It mounts its children on opening, which resets their state.
  */
 export function Sheet({ isOpen, ...panelProps }: SheetProps) {
   const isMotionReduced = useReducedMotion();
@@ -26,6 +26,8 @@ export function Sheet({ isOpen, ...panelProps }: SheetProps) {
     >
       <KeyboardAvoidingView
         behavior="padding"
+        // A flattened view would not receive the escape gesture.
+        collapsable={false}
         onAccessibilityEscape={panelProps.onClose}
         style={styles.fill}
       >

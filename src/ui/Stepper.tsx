@@ -8,7 +8,10 @@ import { Text } from "./Text";
 import { MAX_COMPACT_FONT_SCALE } from "./theme";
 import { useRepeatPress } from "./useRepeatPress";
 
-const ADJUST_ACTIONS = [{ name: "increment" }, { name: "decrement" }];
+const ADJUST_ACTIONS = [
+  { name: "increment", label: "Increase" },
+  { name: "decrement", label: "Decrease" },
+];
 
 interface StepperProps {
   label: string;
