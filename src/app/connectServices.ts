@@ -1,6 +1,7 @@
 import type { createStore } from "jotai";
 import { AppState } from "react-native";
 
+import { isInBackgroundAtom } from "../atoms/beatAtoms";
 import {
   isScreenHeldAtom,
   pulseOnBeatAtom,
@@ -32,6 +33,7 @@ export function connectServices(store: Store, services: Services): () => void {
   const appStateSubscription = AppState.addEventListener(
     "change",
     (appState) => {
+      store.set(isInBackgroundAtom, appState === "background");
       if (appState === "active") {
         void handleForeground();
       }

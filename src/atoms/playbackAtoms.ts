@@ -10,6 +10,7 @@ import {
   clearBeatsAtom,
   driftRunAtom,
   isChangePendingAtom,
+  isLoadPendingAtom,
   recordBeatAtom,
 } from "./beatAtoms";
 import { servicesAtom } from "./servicesAtom";
@@ -73,15 +74,19 @@ export const togglePlaybackAtom = atom(null, (get, set) => {
 export const updateEngineAtom = atom(
   null,
   (get, set, options?: UpdateOptions) => {
-    if (!get(isStoppedAtom)) {
-      get(servicesAtom)
-        .clickEngine.update(get(playbackStateAtom), options)
-        .catch(() => set(playbackErrorAtom, "updateFailed"));
+    if (get(isStoppedAtom)) {
+      return;
     }
+    if (options?.isLoad) {
+      set(isLoadPendingAtom, true);
+    }
+    get(servicesAtom)
+      .clickEngine.update(get(playbackStateAtom), options)
+      .catch(() => set(playbackErrorAtom, "updateFailed"));
   },
 );
 
-/** Adopts the engine's status, because events can be missed while the app is not in front. */
+/** Adopts the engine's status, because events can be missed while the app is in the background. */
 export const refreshStatusAtom = atom(null, async (get, set) => {
   const generation = get(generationAtom);
   const { isPlaying } = await get(servicesAtom).clickEngine.getStatus();

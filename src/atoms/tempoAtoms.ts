@@ -4,7 +4,7 @@ import { getBpmStep, quantizeBpm } from "../core/tempo/bpm";
 import { setStateBpm } from "../core/tempo/stateTempo";
 import { addTap, getTappedBpm } from "../core/tempo/tapTempo";
 import { BPM_RANGE } from "../models/limits";
-import { currentBeatAtoms } from "./beatAtoms";
+import { rampBeatAtom } from "./beatAtoms";
 import { pulseAtom } from "./deviceAtoms";
 import { isStoppedAtom } from "./playbackAtoms";
 import {
@@ -19,9 +19,7 @@ export const isTempoLockedAtom = atom((get) => get(modeAtom) === "trainer");
 
 /** The tempo on screen: the one that is set, or the one that the ramp has reached. */
 export const displayedBpmAtom = atom((get) => {
-  const rampBpm = get(isTempoLockedAtom)
-    ? get(currentBeatAtoms.a)?.bpm
-    : undefined;
+  const rampBpm = get(isTempoLockedAtom) ? get(rampBeatAtom)?.bpm : undefined;
   return quantizeBpm(rampBpm ?? get(engineStateAtom).bpm, get(decimalBpmAtom));
 });
 

@@ -18,6 +18,5 @@ export const SettingsSchema = v.object({
 });
 
 export type Settings = v.InferOutput<typeof SettingsSchema>;
-export type ThemeSetting = Settings["theme"];
 
 export const DEFAULT_SETTINGS: Settings = v.parse(SettingsSchema, {});

@@ -19,7 +19,7 @@ test("entry, display, storage and the engine agree on all 3,801 tempos", async (
   for (const text of TEMPO_TEXTS) {
     store.set(enterBpmAtom, parseBpm(text).value);
     store.set(togglePlaybackAtom);
-    clickEngine.advance(text === "20.0" ? 110 : 10);
+    clickEngine.advanceClock(text === "20.0" ? 110 : 10);
     const playedBpm = clickEngine.events.at(-1).bpm;
     store.set(togglePlaybackAtom);
     await flushPromises();

@@ -26,7 +26,7 @@ const ACTIONS = {
   failNextStart: ({ clickEngine }) => clickEngine.failNextStart(),
   finishRamp({ store, clickEngine }) {
     store.set(startTrainerAtom, SHORT_RAMP);
-    clickEngine.advance(3000);
+    clickEngine.advanceClock(3000);
   },
   enterBackground({ keepAwake }) {
     setAppState("background");

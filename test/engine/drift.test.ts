@@ -123,7 +123,7 @@ test("each run has new phases", async () => {
   const engine = new FakeClickEngine();
   for (let runIndex = 0; runIndex < 3; runIndex++) {
     await engine.start(parsePlaybackState({ mode: "drift" }));
-    engine.advance(200);
+    engine.advanceClock(200);
   }
   const firstTempos = engine.events.map(
     (event) => event.type === "beat" && event.bpm,

@@ -21,7 +21,7 @@ function getWholeOnsetTimesMs(engine: FakeClickEngine) {
 
 test("a new output plays 100 ms of silence, then the beats", async () => {
   const engine = await startEngine();
-  engine.advance(2000);
+  engine.advanceClock(2000);
   expect(getWholeOnsetTimesMs(engine)).toEqual([100, 600, 1100, 1600]);
 });
 
@@ -29,14 +29,14 @@ test("a beat is emitted 15 ms before it is heard", async () => {
   const engine = await startEngine();
   const emitTimesMs: number[] = [];
   engine.subscribe(() => emitTimesMs.push(engine.nowMs));
-  engine.advance(1200);
+  engine.advanceClock(1200);
   expect(emitTimesMs.slice(1)).toEqual([585, 1085]);
   expect(getBeats(engine)[1]).toMatchObject({ tMs: 600, ageMs: -15 });
 });
 
 test("a stall delays events, which report their age, but no click", async () => {
   const engine = await startEngine();
-  engine.stall(1200);
+  engine.stallEvents(1200);
   expect(getBeats(engine).map((beat) => beat.ageMs)).toEqual([1100, 600, 100]);
   expect(getWholeOnsetTimesMs(engine)).toEqual([100, 600, 1100]);
 });
@@ -48,9 +48,9 @@ test.each([
   ["failOutput", "failed"],
 ] as const)("%s ends the run for good with %s", async (method, type) => {
   const engine = await startEngine();
-  engine.advance(300);
+  engine.advanceClock(300);
   engine[method]();
-  engine.advance(5000);
+  engine.advanceClock(5000);
   expect(engine.events.slice(1)).toEqual([{ type }]);
   expect(getWholeOnsetTimesMs(engine)).toEqual([100]);
   expect(await engine.getStatus()).toEqual({ isPlaying: false });
@@ -60,11 +60,11 @@ test.each(["interrupt", "failOutput"] as const)(
   "Play works after %s",
   async (method) => {
     const engine = await startEngine();
-    engine.advance(300);
+    engine.advanceClock(300);
     engine[method]();
-    engine.advance(700);
+    engine.advanceClock(700);
     await engine.start(STATE);
-    engine.advance(200);
+    engine.advanceClock(200);
     expect(getWholeOnsetTimesMs(engine)).toEqual([100, 1100]);
     expect(engine.events.at(-1)).toMatchObject({ bar: 1, beat: 1, tMs: 1100 });
   },
@@ -78,9 +78,9 @@ test.each([
   async ({ idleMs, expectedDelayMs }) => {
     const engine = await startEngine();
     engine.stop();
-    engine.advance(idleMs);
+    engine.advanceClock(idleMs);
     await engine.start(STATE);
-    engine.advance(200);
+    engine.advanceClock(200);
     expect(getWholeOnsetTimesMs(engine)).toEqual([idleMs + expectedDelayMs]);
   },
 );
@@ -92,7 +92,7 @@ test("a failed start rejects, and the next one plays", async () => {
   expect(await engine.getStatus()).toEqual({ isPlaying: false });
 
   await engine.start(STATE);
-  engine.advance(200);
+  engine.advanceClock(200);
   expect(getWholeOnsetTimesMs(engine)).toEqual([100]);
 });
 
@@ -104,9 +104,9 @@ describe.each(["start", "update"] as const)("an invalid %s", (method) => {
     { swingPercent: 76 },
   ])("with %p rejects, and the run continues", async (fields) => {
     const engine = await startEngine();
-    engine.advance(300);
+    engine.advanceClock(300);
     await expect(engine[method]({ ...STATE, ...fields })).rejects.toThrow();
-    engine.advance(1000);
+    engine.advanceClock(1000);
     expect(engine.events).toMatchObject([
       { tMs: 100 },
       { tMs: 600 },
@@ -118,7 +118,7 @@ describe.each(["start", "update"] as const)("an invalid %s", (method) => {
 test("an update while stopped starts nothing", async () => {
   const engine = new FakeClickEngine();
   await engine.update(STATE, { isLoad: true });
-  engine.advance(1000);
+  engine.advanceClock(1000);
   expect(engine.events).toEqual([]);
   expect(engine.getOnsetTimesMs()).toEqual([]);
 });
@@ -136,11 +136,11 @@ test("after 200 quick presses, the status and the audio follow the last one", as
         for (const { isPlay, delayMs } of presses) {
           if (isPlay) await engine.start(STATE);
           else engine.stop();
-          engine.advance(delayMs);
+          engine.advanceClock(delayMs);
         }
-        engine.advance(200);
+        engine.advanceClock(200);
         const onsetCount = engine.getOnsetTimesMs().length;
-        engine.advance(1000);
+        engine.advanceClock(1000);
 
         const isPlaying = presses[199].isPlay;
         expect(await engine.getStatus()).toEqual({ isPlaying });

@@ -24,7 +24,7 @@ test.each(["standard", "poly"] as const)(
           );
           const engine = new FakeClickEngine();
           await engine.start(state);
-          engine.advance(endMs);
+          engine.advanceClock(endMs);
 
           const onsetTimesMs = engine
             .getOnsetTimesMs()

@@ -82,9 +82,9 @@ test("stop at end plays the end tempo for a full step", async () => {
 test("stopped is reported when the end is heard, not when it is rendered", async () => {
   const engine = new FakeClickEngine();
   await engine.start(createState({ endBpm: 100, endBehaviour: "stop" }));
-  engine.advance(4899);
+  engine.advanceClock(4899);
   expect(await engine.getStatus()).toEqual({ isPlaying: true });
-  engine.advance(1);
+  engine.advanceClock(1);
   expect(engine.events.at(-1)).toEqual({ type: "stopped" });
 });
 

@@ -98,7 +98,7 @@ describe("haptics", () => {
 
   test("fire no burst after a stall", async () => {
     const { clickEngine, haptics } = await startWithHaptics();
-    act(() => clickEngine.stall(2110));
+    act(() => clickEngine.stallEvents(2110));
     expect(haptics.pulses).toEqual(["strong"]);
   });
 

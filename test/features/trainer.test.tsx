@@ -97,6 +97,15 @@ test("an accent edit does not restart the ramp", async () => {
   expect(getBpmValue()).toHaveTextContent("120");
 });
 
+test("a pending meter keeps the tempo that the ramp has reached", async () => {
+  const { playFor } = await startRamp();
+  await playFor(4500);
+  await pressButton(/^Meter/);
+  await selectOption("3/4");
+  await pressButton("Save");
+  expect(getBpmValue()).toHaveTextContent("100");
+});
+
 test("Play restarts the ramp", async () => {
   const { playFor } = await startRamp();
   await playFor(4500);

@@ -63,12 +63,12 @@ export class FakeClickEngine implements ClickEngine {
   }
 
   /** Renders `durationMs` and emits each event at the time that it is due. */
-  advance(durationMs: number): void {
+  advanceClock(durationMs: number): void {
     this.host.advanceTo(this.nowMs + durationMs);
   }
 
   /** Renders `durationMs`, then emits that span's events late. */
-  stall(durationMs: number): void {
+  stallEvents(durationMs: number): void {
     this.host.stallUntil(this.nowMs + durationMs);
   }
 

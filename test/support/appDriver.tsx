@@ -20,7 +20,7 @@ export async function renderApp(services: TestServices) {
     ...services,
     /** Advances the audio clock. */
     playFor: (durationMs: number) =>
-      act(async () => services.clickEngine.advance(durationMs)),
+      act(async () => services.clickEngine.advanceClock(durationMs)),
     getClickIntervalsMs() {
       const onsets = services.clickEngine.getOnsetTimesMs();
       return onsets

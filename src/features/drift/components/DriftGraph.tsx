@@ -74,7 +74,6 @@ export function DriftGraph({ drift, samples }: DriftGraphProps) {
           </G>
         ))}
         <Polyline
-          testID="drift-line"
           points={samples
             .map(({ t, bpm }) => `${getX(t)},${getY(bpm)}`)
             .join(" ")}

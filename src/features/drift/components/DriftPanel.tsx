@@ -1,7 +1,7 @@
 import { useAtomValue } from "jotai";
 import { StyleSheet } from "react-native";
 
-import { driftRunAtom } from "../../../atoms/beatAtoms";
+import { displayedDriftRunAtom } from "../../../atoms/beatAtoms";
 import { isStoppedAtom } from "../../../atoms/playbackAtoms";
 import type { Drift } from "../../../models/Drift";
 import { Card } from "../../../ui/Card";
@@ -14,7 +14,7 @@ interface DriftPanelProps {
 }
 
 export function DriftPanel({ drift }: DriftPanelProps) {
-  const run = useAtomValue(driftRunAtom);
+  const run = useAtomValue(displayedDriftRunAtom);
   const isStopped = useAtomValue(isStoppedAtom);
   return (
     <Card style={styles.card}>

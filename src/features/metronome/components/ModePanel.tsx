@@ -36,7 +36,13 @@ export function ModePanel({ beatCellHeight, onEditTrainer }: ModePanelProps) {
     <>
       {trainer && <TrainerBanner trainer={trainer} onEdit={onEditTrainer} />}
       {drift && <DriftPanel drift={drift} />}
-      <BeatRow cellHeight={drift ? sizes.touchTarget : beatCellHeight} />
+      <BeatRow
+        cellHeight={
+          drift
+            ? Math.max(sizes.touchTarget, beatCellHeight / 2)
+            : beatCellHeight
+        }
+      />
     </>
   );
 }

@@ -101,7 +101,6 @@ export function SettingsScreen() {
 
       <SectionHeader title="About" />
       <ListButton
-        testID="open-about"
         icon="information-outline"
         title={APP_NAME_AND_VERSION}
         caption="Privacy and licences"

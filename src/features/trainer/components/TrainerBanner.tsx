@@ -1,7 +1,7 @@
 import { atom, useAtomValue, useSetAtom } from "jotai";
 import { StyleSheet } from "react-native";
 
-import { currentBeatAtoms } from "../../../atoms/beatAtoms";
+import { rampBeatAtom } from "../../../atoms/beatAtoms";
 import { selectModeAtom } from "../../../atoms/modeAtoms";
 import { decimalBpmAtom } from "../../../atoms/settingsAtoms";
 import { displayedBpmAtom } from "../../../atoms/tempoAtoms";
@@ -17,11 +17,9 @@ import { Touchable } from "../../../ui/Touchable";
 const END_LABELS = { hold: "holding", stop: "then stops" };
 
 const barInStepAtom = atom(
-  (get) => get(currentBeatAtoms.a)?.trainer?.barInStep ?? null,
+  (get) => get(rampBeatAtom)?.trainer?.barInStep ?? null,
 );
-const nextBpmAtom = atom(
-  (get) => get(currentBeatAtoms.a)?.trainer?.nextBpm ?? null,
-);
+const nextBpmAtom = atom((get) => get(rampBeatAtom)?.trainer?.nextBpm ?? null);
 
 interface TrainerBannerProps {
   trainer: Trainer;
