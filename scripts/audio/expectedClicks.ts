@@ -8,7 +8,7 @@ import type { Poly } from "../../src/models/Poly";
 import { VOICES } from "../../src/models/Poly";
 import type { Sound } from "../../src/models/Sound";
 
-export const LEAD_IN_MS = 100;
+const LEAD_IN_MS = 100;
 
 export type ClickLevel =
   "strong" | "normal" | "subdivision" | "polyStrong" | "polyNormal";

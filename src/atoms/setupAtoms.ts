@@ -13,7 +13,7 @@ function selectField<Key extends keyof EngineState>(key: Key) {
 
 export const modeAtom = selectField("mode");
 export const meterNumAtom = selectField("meterNum");
-export const meterDenAtom = selectField("meterDen");
+const meterDenAtom = selectField("meterDen");
 export const groupingAtom = selectField("grouping");
 export const accentsAtom = selectField("accents");
 export const subdivisionAtom = selectField("subdivision");
