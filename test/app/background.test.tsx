@@ -33,21 +33,21 @@ test.each(MODES)(
 );
 
 test("the current beat is lit on return", async () => {
-  const { playFor } = await launchApp();
+  const { advancePlayback } = await launchApp();
   await pressButton("Play");
   act(() => setAppState("background"));
-  await playFor(1500);
+  await advancePlayback(1500);
   await act(async () => setAppState("active"));
   expect(getLitBeatNumber()).toBe(3);
 });
 
 test("the Drift summary includes beats played in the background", async () => {
-  const { playFor, clickEngine } = await launchApp({
+  const { advancePlayback, clickEngine } = await launchApp({
     settings: { lastState: { mode: "drift" } },
   });
   await pressButton("Play");
   act(() => setAppState("background"));
-  await playFor(5000);
+  await advancePlayback(5000);
   act(() => clickEngine.stopFromNotification());
   await act(async () => setAppState("active"));
   expect(screen.getByTestId("drift-summary")).toBeOnTheScreen();

@@ -21,7 +21,7 @@ const TEXTS = [
   "Intro",
   "Solo 🎸",
 ];
-const HIDDEN_TOO = { includeHiddenElements: true };
+const INCLUDE_HIDDEN = { includeHiddenElements: true };
 
 let app;
 let engineState;
@@ -98,10 +98,10 @@ async function expectAgreement() {
     .readJson("presets")
     .find(({ id }) => id === currentPresetId);
 
-  expect(screen.getByTestId("play-button", HIDDEN_TOO)).toHaveAccessibleName(
-    isPlaying ? "Stop" : "Play",
-  );
-  expect(screen.getByTestId("preset-name", HIDDEN_TOO)).toHaveTextContent(
+  expect(
+    screen.getByTestId("play-button", INCLUDE_HIDDEN),
+  ).toHaveAccessibleName(isPlaying ? "Stop" : "Play");
+  expect(screen.getByTestId("preset-name", INCLUDE_HIDDEN)).toHaveTextContent(
     currentPreset?.name ?? "No preset",
   );
   expect(app.keepAwake.isHeld).toBe(isPlaying && keepAwake);
@@ -112,7 +112,7 @@ async function expectAgreement() {
       swingPercent,
     });
   if (lastState.mode !== "trainer") {
-    expect(screen.getByTestId("bpm-value", HIDDEN_TOO)).toHaveTextContent(
+    expect(screen.getByTestId("bpm-value", INCLUDE_HIDDEN)).toHaveTextContent(
       lastState.bpm.toFixed(decimalBpm ? 1 : 0),
     );
   }
@@ -130,7 +130,7 @@ test("2,000 random actions during playback leave screen, engine, keep-awake and 
     );
     if (playButton) await pressTestId("play-button");
     await ACTIONS[name](randomIndex);
-    await app.playFor(durationMs);
+    await app.advancePlayback(durationMs);
     await advanceTimers(durationMs);
     await expectAgreement();
   }

@@ -27,16 +27,16 @@ test("the tempo controls and the chips edit the setup", async () => {
 });
 
 test("the number stays on the target while the tempo drifts", async () => {
-  const { playFor } = await launchDrift();
+  const { advancePlayback } = await launchDrift();
   await pressButton("Play");
-  await playFor(3000);
+  await advancePlayback(3000);
   expect(getBpmValue()).toHaveTextContent("200");
 });
 
 test("the summary covers the whole run, not just the graph's 30 s", async () => {
-  const { playFor, clickEngine } = await launchDrift();
+  const { advancePlayback, clickEngine } = await launchDrift();
   await pressButton("Play");
-  await playFor(45_000);
+  await advancePlayback(45_000);
   await pressButton("Stop");
 
   const deviations = clickEngine.events.flatMap((event) =>
@@ -52,11 +52,11 @@ test("the summary covers the whole run, not just the graph's 30 s", async () => 
 });
 
 test("the count-in does not count toward the summary", async () => {
-  const { playFor } = await launchApp({
+  const { advancePlayback } = await launchApp({
     settings: { countIn: true, lastState: { mode: "drift" } },
   });
   await pressButton("Play");
-  await playFor(1500);
+  await advancePlayback(1500);
   await pressButton("Stop");
   expect(screen.queryByTestId("drift-summary")).toBeNull();
 });

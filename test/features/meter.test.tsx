@@ -58,17 +58,17 @@ test("a wrong grouping is explained, kept and not saved", async () => {
 });
 
 test("a meter saved during playback lights only from the next bar", async () => {
-  const { playFor } = await launchApp();
+  const { advancePlayback } = await launchApp();
   await pressButton("Play");
-  await playFor(500);
+  await advancePlayback(500);
   await pickMeter("3/4");
   await pressButton("Save");
 
-  await playFor(1000);
+  await advancePlayback(1000);
   expect(screen.getByText("Starts next bar")).toBeOnTheScreen();
   expect(getLitBeatNumber()).toBe(0);
 
-  await playFor(1000);
+  await advancePlayback(1000);
   expect(screen.queryByText("Starts next bar")).toBeNull();
   expect(getLitBeatNumber()).toBe(1);
 });

@@ -16,27 +16,27 @@ import { createServices } from "../support/createServices";
 const getPlayButton = () => screen.getByTestId("play-button");
 
 test("lights each beat in turn", async () => {
-  const { playFor } = await launchApp();
+  const { advancePlayback } = await launchApp();
   await pressButton("Play");
   const litBeatNumbers = [];
   for (let beatCount = 0; beatCount < 5; beatCount++) {
-    await playFor(500);
+    await advancePlayback(500);
     litBeatNumbers.push(getLitBeatNumber());
   }
   expect(litBeatNumbers).toEqual([1, 2, 3, 4, 1]);
 });
 
 test("a beat re-renders only the two cells that it changes", async () => {
-  const { playFor } = await launchApp();
+  const { advancePlayback } = await launchApp();
   await pressButton("Play");
-  await playFor(500);
+  await advancePlayback(500);
   const views = screen.root.findAll(
     (node) =>
       typeof node.type === "string" && node.props.testID !== "beat-light",
   );
   const previousProps = views.map((view) => view.props);
 
-  await playFor(500);
+  await advancePlayback(500);
 
   const renderedViews = views.filter(
     (view, index) => view.props !== previousProps[index],
@@ -50,23 +50,23 @@ test("a beat re-renders only the two cells that it changes", async () => {
 });
 
 test("the only beat of a one-beat bar blinks", async () => {
-  const { playFor } = await launchApp({
+  const { advancePlayback } = await launchApp({
     settings: { lastState: { meterNum: 1 } },
   });
   await pressButton("Play");
-  await playFor(100);
+  await advancePlayback(100);
   await advanceTimers(250);
   expect(getLitBeatNumber()).toBe(0);
-  await playFor(500);
+  await advancePlayback(500);
   expect(getLitBeatNumber()).toBe(1);
 });
 
 test("Stop silences the click and clears the light", async () => {
-  const { playFor, clickEngine } = await launchApp();
+  const { advancePlayback, clickEngine } = await launchApp();
   await pressButton("Play");
-  await playFor(500);
+  await advancePlayback(500);
   await pressButton("Stop");
-  await playFor(2000);
+  await advancePlayback(2000);
   expect(clickEngine.getOnsetTimesMs()).toHaveLength(1);
   expect(getLitBeatNumber()).toBe(0);
 });
@@ -86,12 +86,12 @@ test("a cell cycles normal, strong, silent, normal", async () => {
 });
 
 test("a subdivision chosen during playback starts on the next beat", async () => {
-  const { playFor, getClickIntervalsMs } = await launchApp();
+  const { advancePlayback, getClickIntervalsMs } = await launchApp();
   await pressButton("Play");
-  await playFor(200);
+  await advancePlayback(200);
   await pressButton("Subdivision, Quarter");
   await selectOption(/^Eighth/);
-  await playFor(1000);
+  await advancePlayback(1000);
   expect(getClickIntervalsMs()).toEqual([500, 250, 250]);
 });
 
@@ -108,12 +108,12 @@ test("the setup survives a restart, and playback does not", async () => {
 test.each([200, 201])(
   "%i quick presses of Play leave screen and engine in agreement",
   async (pressCount) => {
-    const { clickEngine, playFor } = await launchApp();
+    const { clickEngine, advancePlayback } = await launchApp();
     for (let index = 0; index < pressCount; index++) {
       fireEvent.press(getPlayButton());
-      if (index % 7 === 0) await playFor(3);
+      if (index % 7 === 0) await advancePlayback(3);
     }
-    await playFor(100);
+    await advancePlayback(100);
     const isPlaying = pressCount % 2 === 1;
     expect(await clickEngine.getStatus()).toEqual({ isPlaying });
     expect(getPlayButton()).toHaveAccessibleName(isPlaying ? "Stop" : "Play");
@@ -135,20 +135,20 @@ describe("a failed start", () => {
   });
 
   test("is retried by the next Play", async () => {
-    const { playFor } = await failStart();
+    const { advancePlayback } = await failStart();
     await pressButton("Play");
-    await playFor(500);
+    await advancePlayback(500);
     expect(getLitBeatNumber()).toBe(1);
     expect(screen.queryByTestId("notice")).toBeNull();
   });
 });
 
 test("an interruption stops playback, and nothing resumes it", async () => {
-  const { clickEngine, playFor } = await launchApp();
+  const { clickEngine, advancePlayback } = await launchApp();
   await pressButton("Play");
-  await playFor(500);
+  await advancePlayback(500);
   act(() => clickEngine.interrupt());
-  await playFor(5000);
+  await advancePlayback(5000);
   expect(getPlayButton()).toHaveAccessibleName("Play");
   expect(clickEngine.getOnsetTimesMs()).toHaveLength(1);
 });
@@ -173,10 +173,10 @@ test("shows no default values while storage loads", async () => {
 });
 
 test("a refused screen lock is not reported as held, and playback continues", async () => {
-  const { keepAwake, playFor } = await launchApp();
+  const { keepAwake, advancePlayback } = await launchApp();
   keepAwake.isRefusing = true;
   await pressButton("Play");
-  await playFor(500);
+  await advancePlayback(500);
   expect(screen.queryByText("Screen stays on")).toBeNull();
   expect(getLitBeatNumber()).toBe(1);
 });

@@ -24,13 +24,13 @@ test("remembers its setup while another mode is on", async () => {
 
 test("a new ratio starts with the next cycle", async () => {
   const lastState = { mode: "poly", bpm: 100, poly: { a: 1, b: 2 } };
-  const { playFor, getClickIntervalsMs } = await launchApp({
+  const { advancePlayback, getClickIntervalsMs } = await launchApp({
     settings: { lastState },
   });
   await pressButton("Play");
-  await playFor(200);
+  await advancePlayback(200);
   await pressButton("Increase Voice B pulses");
-  await playFor(1150);
+  await advancePlayback(1150);
   expect(getClickIntervalsMs()).toEqual([300, 300, 200, 200, 200]);
 });
 

@@ -172,11 +172,11 @@ describe("the preset bar", () => {
   });
 
   test("a preset starts on the next bar during playback", async () => {
-    const { playFor, getClickIntervalsMs } = await launchWithPresets();
+    const { advancePlayback, getClickIntervalsMs } = await launchWithPresets();
     await pressButton("Play");
-    await playFor(700);
+    await advancePlayback(700);
     await pressTestId("preset-next");
-    await playFor(2500);
+    await advancePlayback(2500);
     expect(getClickIntervalsMs()).toEqual([500, 500, 500, 500, 1000]);
   });
 

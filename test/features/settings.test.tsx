@@ -41,36 +41,36 @@ test("the theme applies at once", async () => {
 });
 
 test("turning decimals off rounds the tempo from the next beat", async () => {
-  const { playFor, getClickIntervalsMs } = await launchApp({
+  const { advancePlayback, getClickIntervalsMs } = await launchApp({
     settings: { decimalBpm: true, lastState: { bpm: 59.5 } },
   });
   await pressButton("Play");
-  await playFor(500);
+  await advancePlayback(500);
   await toggleSetting("setting-decimal");
-  await playFor(2000);
+  await advancePlayback(2000);
   expect(getBpmValue()).toHaveTextContent("60");
   expect(getClickIntervalsMs()).toEqual([1008, 1000]);
 });
 
 test("the swing ratio moves the offbeat during playback", async () => {
-  const { playFor, getClickIntervalsMs } = await launchApp({
+  const { advancePlayback, getClickIntervalsMs } = await launchApp({
     settings: { lastState: { bpm: 60, subdivision: "swing" } },
   });
   await pressButton("Play");
-  await playFor(500);
+  await advancePlayback(500);
   await pressTestId("open-settings");
   await pressButton("Increase swing ratio");
-  await playFor(1800);
+  await advancePlayback(1800);
   expect(getClickIntervalsMs()).toEqual([660, 340, 670, 330]);
 });
 
 test("the count-in is captioned for one bar", async () => {
-  const { playFor } = await launchApp();
+  const { advancePlayback } = await launchApp();
   await toggleSetting("setting-count-in");
   await pressButton("Play");
-  await playFor(2000);
+  await advancePlayback(2000);
   expect(screen.getByText("Count-in")).toBeOnTheScreen();
-  await playFor(200);
+  await advancePlayback(200);
   expect(screen.queryByText("Count-in")).toBeNull();
 });
 
@@ -82,17 +82,19 @@ describe("haptics", () => {
   }
 
   test("pulse on every beat, silent ones too, and on no subdivision", async () => {
-    const { playFor, haptics } = await startWithHaptics({
+    const { advancePlayback, haptics } = await startWithHaptics({
       accents: ["strong", "normal", "silent"],
       subdivision: "triplet",
     });
-    await playFor(1500);
+    await advancePlayback(1500);
     expect(haptics.pulses).toEqual(["strong", "normal", "silent"]);
   });
 
   test("follow voice A of a polyrhythm", async () => {
-    const { playFor, haptics } = await startWithHaptics({ mode: "poly" });
-    await playFor(1500);
+    const { advancePlayback, haptics } = await startWithHaptics({
+      mode: "poly",
+    });
+    await advancePlayback(1500);
     expect(haptics.pulses).toEqual(["strong", "normal", "normal"]);
   });
 
@@ -103,9 +105,9 @@ describe("haptics", () => {
   });
 
   test("are off by default", async () => {
-    const { playFor, haptics } = await launchApp();
+    const { advancePlayback, haptics } = await launchApp();
     await pressButton("Play");
-    await playFor(1500);
+    await advancePlayback(1500);
     expect(haptics.pulses).toEqual([]);
   });
 

@@ -172,7 +172,7 @@ describe("keypad", () => {
 });
 
 describe("tap tempo", () => {
-  async function tapAt(timesMs: number[], eventName = "pressIn") {
+  async function fireTaps(timesMs: number[], eventName = "pressIn") {
     timesMs.forEach((timeStamp) =>
       fireEvent(screen.getByTestId("tap-button"), eventName, { timeStamp }),
     );
@@ -181,27 +181,27 @@ describe("tap tempo", () => {
 
   test("resolves to tenths", async () => {
     await launchAtTempo(120);
-    await tapAt([1000, 1471.3, 1942.6]);
+    await fireTaps([1000, 1471.3, 1942.6]);
     expect(getBpmValue()).toHaveTextContent("127.3");
   });
 
   test("times the press and ignores the release", async () => {
     await launchApp();
-    await tapAt([1000]);
-    await tapAt([1300], "press");
-    await tapAt([2000]);
+    await fireTaps([1000]);
+    await fireTaps([1300], "press");
+    await fireTaps([2000]);
     expect(getBpmValue()).toHaveTextContent("60");
   });
 
   test("works with a screen reader's activation", async () => {
     await launchApp();
-    await tapAt([1000, 1750], "press");
+    await fireTaps([1000, 1750], "press");
     expect(getBpmValue()).toHaveTextContent("80");
   });
 
   test("is limited to 400 BPM", async () => {
     await launchApp();
-    await tapAt([1000, 1110]);
+    await fireTaps([1000, 1110]);
     expect(getBpmValue()).toHaveTextContent("400");
   });
 });

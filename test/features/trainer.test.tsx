@@ -68,8 +68,8 @@ test("typed text is still there after the sheet was dismissed", async () => {
 });
 
 test("the banner shows the tempo, the target and the bar counter", async () => {
-  const { playFor } = await startRamp({ barsPerStep: 2 });
-  await playFor(4500);
+  const { advancePlayback } = await startRamp({ barsPerStep: 2 });
+  await advancePlayback(4500);
   expect(screen.getByTestId("trainer-banner")).toHaveTextContent(
     /60 → 120 BPMBar 2 of 2 · next 100/,
   );
@@ -90,16 +90,16 @@ test("the number opens the Trainer sheet", async () => {
 });
 
 test("an accent edit does not restart the ramp", async () => {
-  const { playFor } = await startRamp();
-  await playFor(4500);
+  const { advancePlayback } = await startRamp();
+  await advancePlayback(4500);
   await pressTestId("beat-cell-2");
-  await playFor(2400);
+  await advancePlayback(2400);
   expect(getBpmValue()).toHaveTextContent("120");
 });
 
 test("a pending meter keeps the tempo that the ramp has reached", async () => {
-  const { playFor } = await startRamp();
-  await playFor(4500);
+  const { advancePlayback } = await startRamp();
+  await advancePlayback(4500);
   await pressButton(/^Meter/);
   await selectOption("3/4");
   await pressButton("Save");
@@ -107,36 +107,39 @@ test("a pending meter keeps the tempo that the ramp has reached", async () => {
 });
 
 test("Play restarts the ramp", async () => {
-  const { playFor } = await startRamp();
-  await playFor(4500);
+  const { advancePlayback } = await startRamp();
+  await advancePlayback(4500);
   await pressButton("Stop");
   await pressButton("Play");
-  await playFor(500);
+  await advancePlayback(500);
   expect(getBpmValue()).toHaveTextContent("60");
 });
 
 test("Start during playback restarts the ramp on the next bar", async () => {
-  const { playFor, getClickIntervalsMs } = await startRamp();
-  await playFor(4500);
+  const { advancePlayback, getClickIntervalsMs } = await startRamp();
+  await advancePlayback(4500);
   await selectOption("Trainer");
   await pressButton("Start");
-  await playFor(3200);
+  await advancePlayback(3200);
   expect(getClickIntervalsMs().slice(4)).toEqual([600, 600, 600, 600, 1000]);
 });
 
 test("exiting keeps the position in the bar", async () => {
-  const { playFor } = await startRamp();
-  await playFor(4800);
+  const { advancePlayback } = await startRamp();
+  await advancePlayback(4800);
   await pressButton("Exit Trainer");
-  await playFor(600);
+  await advancePlayback(600);
   expect(getLitBeatNumber()).toBe(3);
 });
 
 test("stopping at the end returns the screen to stopped", async () => {
-  const { playFor } = await startRamp({ endBpm: 100, endBehaviour: "stop" });
-  await playFor(6400);
+  const { advancePlayback } = await startRamp({
+    endBpm: 100,
+    endBehaviour: "stop",
+  });
+  await advancePlayback(6400);
   expect(screen.getByText("Screen stays on")).toBeOnTheScreen();
-  await playFor(200);
+  await advancePlayback(200);
   expect(screen.getByTestId("play-button")).toHaveAccessibleName("Play");
   expect(screen.queryByText("Screen stays on")).toBeNull();
 });

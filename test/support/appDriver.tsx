@@ -19,7 +19,7 @@ export async function renderApp(services: TestServices) {
   return {
     ...services,
     /** Advances the audio clock. */
-    playFor: (durationMs: number) =>
+    advancePlayback: (durationMs: number) =>
       act(async () => services.clickEngine.advanceClock(durationMs)),
     getClickIntervalsMs() {
       const onsets = services.clickEngine.getOnsetTimesMs();
