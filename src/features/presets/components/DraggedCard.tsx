@@ -1,11 +1,9 @@
-import { useAtomValue } from "jotai";
 import { StyleSheet } from "react-native";
 import Animated, {
   type SharedValue,
   useAnimatedStyle,
 } from "react-native-reanimated";
 
-import { currentPresetIdAtom } from "../../../atoms/settingsAtoms";
 import type { Preset } from "../../../models/Preset";
 import { radius, spacing } from "../../../ui/spacing";
 import { RAISED_SHADOW } from "../../../ui/theme";
@@ -19,7 +17,6 @@ interface DraggedCardProps {
 }
 
 export function DraggedCard({ preset, height, drag }: DraggedCardProps) {
-  const isCurrent = useAtomValue(currentPresetIdAtom) === preset.id;
   const positionStyle = useAnimatedStyle(() => {
     const current = drag.get();
     return {
@@ -31,7 +28,7 @@ export function DraggedCard({ preset, height, drag }: DraggedCardProps) {
   });
   return (
     <Animated.View aria-hidden style={[styles.card, positionStyle]}>
-      <PresetCard preset={preset} isCurrent={isCurrent} minHeight={height} />
+      <PresetCard preset={preset} minHeight={height} />
     </Animated.View>
   );
 }

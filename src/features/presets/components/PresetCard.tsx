@@ -1,5 +1,7 @@
+import { useAtomValue } from "jotai";
 import { StyleSheet, View } from "react-native";
 
+import { currentPresetIdAtom } from "../../../atoms/settingsAtoms";
 import {
   describeModeSetup,
   describeState,
@@ -18,7 +20,6 @@ export const DRAG_HANDLE_WIDTH = 36;
 
 interface PresetCardProps {
   preset: Preset;
-  isCurrent: boolean;
   minHeight: number;
   onMeasure?: (height: number) => void;
   onLoad?: () => void;
@@ -27,13 +28,13 @@ interface PresetCardProps {
 
 export function PresetCard({
   preset,
-  isCurrent,
   minHeight,
   onMeasure,
   onLoad,
   onOpenMenu,
 }: PresetCardProps) {
   const { colors } = useTheme();
+  const isCurrent = useAtomValue(currentPresetIdAtom) === preset.id;
   const summary = describeState(preset.state);
   const setup = describeModeSetup(preset.state);
   const label = [`Load ${preset.name}`, summary, setup, isCurrent && "current"]

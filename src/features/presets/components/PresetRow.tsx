@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useAtomValue, useSetAtom } from "jotai";
+import { useSetAtom } from "jotai";
 import { memo, useState } from "react";
 import { StyleSheet } from "react-native";
 import Animated, {
@@ -9,7 +9,6 @@ import Animated, {
 
 import { loadPresetAtom } from "../../../atoms/currentPresetAtoms";
 import { deletePresetAtom } from "../../../atoms/presetDeletionAtoms";
-import { currentPresetIdAtom } from "../../../atoms/settingsAtoms";
 import type { Preset } from "../../../models/Preset";
 import { spacing } from "../../../ui/spacing";
 import type { Drag } from "../hooks/useReorderGesture";
@@ -45,7 +44,6 @@ export const PresetRow = memo(function PresetRow({
   onOpenMenu,
 }: PresetRowProps) {
   const navigation = useNavigation();
-  const isCurrent = useAtomValue(currentPresetIdAtom) === preset.id;
   const loadPreset = useSetAtom(loadPresetAtom);
   const deletePreset = useSetAtom(deletePresetAtom);
   // The card moves with a swipe, so its release would otherwise count as a press.
@@ -75,7 +73,6 @@ export const PresetRow = memo(function PresetRow({
       >
         <PresetCard
           preset={preset}
-          isCurrent={isCurrent}
           minHeight={cardHeight}
           onMeasure={onMeasureCard}
           onLoad={isSwiping ? undefined : handleLoad}
