@@ -2,6 +2,7 @@ import { useState } from "react";
 import { View } from "react-native";
 
 import { Chip } from "./Chip";
+import { ChipGrid } from "./ChipGrid";
 import { Icon, type IconName } from "./Icon";
 import { ListButton } from "./ListButton";
 import { Sheet } from "./Sheet";
@@ -20,6 +21,8 @@ interface ChoiceChipProps<Value> {
   /** The chip's text. It defaults to the selected choice's title. */
   label?: string;
   choices: readonly Choice<Value>[];
+  /** A grid suits many short titles, and shows no captions or icons. */
+  layout?: "list" | "grid";
   selectedValue: Value;
   onSelect: (value: Value) => void;
 }
@@ -29,6 +32,7 @@ export function ChoiceChip<Value extends string | number>({
   icon,
   label,
   choices,
+  layout = "list",
   selectedValue,
   onSelect,
 }: ChoiceChipProps<Value>) {
@@ -50,20 +54,31 @@ export function ChoiceChip<Value extends string | number>({
         onPress={() => setIsOpen(true)}
       />
       <Sheet title={title} isOpen={isOpen} onClose={() => setIsOpen(false)}>
-        <View role="radiogroup" aria-label={title}>
-          {choices.map(({ value, ...choice }) => (
-            <ListButton
-              key={value}
-              {...choice}
-              role="radio"
-              aria-checked={value === selectedValue}
-              trailing={
-                value === selectedValue && <Icon name="check" color="primary" />
-              }
-              onPress={() => selectValue(value)}
-            />
-          ))}
-        </View>
+        {layout === "grid" ? (
+          <ChipGrid
+            label={title}
+            choices={choices}
+            selectedTitle={selectedTitle}
+            onSelect={selectValue}
+          />
+        ) : (
+          <View role="radiogroup" aria-label={title}>
+            {choices.map(({ value, ...choice }) => (
+              <ListButton
+                key={value}
+                {...choice}
+                role="radio"
+                aria-checked={value === selectedValue}
+                trailing={
+                  value === selectedValue && (
+                    <Icon name="check" color="primary" />
+                  )
+                }
+                onPress={() => selectValue(value)}
+              />
+            ))}
+          </View>
+        )}
       </Sheet>
     </>
   );

@@ -43,6 +43,7 @@ export function DriftChips({ drift }: DriftChipsProps) {
         icon="plus-minus"
         label={`Amount ${drift.amountPercent}%`}
         choices={AMOUNT_CHOICES}
+        layout="grid"
         selectedValue={drift.amountPercent}
         onSelect={(amountPercent) => editDrift({ amountPercent })}
       />

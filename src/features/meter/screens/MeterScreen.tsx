@@ -10,9 +10,11 @@ import {
 } from "../../../atoms/setupAtoms";
 import { NOTE_VALUE_LABELS } from "../../../core/labels";
 import { formatGrouping, parseGrouping } from "../../../core/meter/grouping";
+import { COMMON_METERS, formatMeter } from "../../../core/meter/meters";
 import { BEATS_PER_BAR_RANGE } from "../../../models/limits";
 import { type Meter, NOTE_VALUES, resizeAccents } from "../../../models/Meter";
 import { Button } from "../../../ui/Button";
+import { ChipGrid } from "../../../ui/ChipGrid";
 import { ListRow } from "../../../ui/ListRow";
 import { Screen } from "../../../ui/Screen";
 import { SectionHeader } from "../../../ui/SectionHeader";
@@ -23,7 +25,11 @@ import { Text } from "../../../ui/Text";
 import { TextField } from "../../../ui/TextField";
 import { BeatGrid } from "../components/BeatGrid";
 import { BeatShape } from "../components/BeatShape";
-import { CommonMeters } from "../components/CommonMeters";
+
+const METER_CHOICES = COMMON_METERS.map((value) => ({
+  value,
+  title: formatMeter(value),
+}));
 
 export function MeterScreen() {
   const navigation = useNavigation();
@@ -65,8 +71,10 @@ export function MeterScreen() {
   return (
     <Screen title="Meter" footer={<Button label="Save" onPress={submitForm} />}>
       <SectionHeader title="Common" />
-      <CommonMeters
-        selectedMeter={{ meterNum, meterDen }}
+      <ChipGrid
+        label="Common meters"
+        choices={METER_CHOICES}
+        selectedTitle={formatMeter({ meterNum, meterDen })}
         onSelect={selectCommonMeter}
       />
 
