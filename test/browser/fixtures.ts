@@ -1,5 +1,6 @@
 import { expect, type Page, test as baseTest } from "@playwright/test";
 
+import { getDifferences } from "../../scripts/bench/statistics";
 import type { Point, Pointer } from "../../scripts/browser/pointers";
 import { recordAudio } from "../../scripts/browser/recordAudio";
 
@@ -34,11 +35,9 @@ export const test = baseTest.extend({
       const onsets = audio.getOnsetTimesMs().slice(0, clickCount);
       return {
         timesMs: onsets.map((timeMs) => Math.round(timeMs - onsets[0])),
-        tempos: onsets
-          .slice(1)
-          .map((timeMs, index) =>
-            Math.round(60_000 / (timeMs - onsets[index])),
-          ),
+        tempos: getDifferences(onsets).map((intervalMs) =>
+          Math.round(60_000 / intervalMs),
+        ),
         peaks: onsets.map(audio.getPeakAt),
       };
     });

@@ -2,6 +2,7 @@ import fc from "fast-check";
 
 import { parsePlaybackState } from "../../modules/click-engine/src/parsePlaybackState";
 import { renderAudio } from "../../scripts/audio/renderAudio";
+import { getDifferences } from "../../scripts/bench/statistics";
 import type { BeatEvent } from "../../src/core/services/ClickEngine";
 import type { Drift } from "../../src/models/Drift";
 import { FakeClickEngine } from "../standIns/FakeClickEngine";
@@ -95,9 +96,7 @@ test("the tempo is smooth, also across changes of speed", async () => {
     { targetBpm: 300, amountPercent: 10 },
     { updates },
   );
-  const steps = beats
-    .slice(1)
-    .map(({ bpm }, index) => Math.abs(bpm - beats[index].bpm));
+  const steps = getDifferences(beats.map(({ bpm }) => bpm)).map(Math.abs);
   // A sine of 30 BPM and 10 s moves at most 4.2 BPM in the longest beat.
   expect(Math.max(...steps)).toBeLessThan(4.2);
 });

@@ -1,6 +1,7 @@
 import fc from "fast-check";
 
 import { computeExpectedBars } from "../../scripts/audio/expectedClicks";
+import { getDifferences } from "../../scripts/bench/statistics";
 import { FakeClickEngine } from "../standIns/FakeClickEngine";
 import { createStateArbitrary } from "./support/arbitraries";
 
@@ -17,11 +18,7 @@ test.each(["standard", "poly"] as const)(
               clicks.filter(({ level }) => level).map(({ tMs }) => tMs),
             ),
           ];
-          fc.pre(
-            expectedTimesMs
-              .slice(1)
-              .every((timeMs, index) => timeMs - expectedTimesMs[index] >= 25),
-          );
+          fc.pre(getDifferences(expectedTimesMs).every((gapMs) => gapMs >= 25));
           const engine = new FakeClickEngine();
           await engine.start(state);
           engine.advanceClock(endMs);

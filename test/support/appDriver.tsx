@@ -6,6 +6,7 @@ import {
   within,
 } from "@testing-library/react-native";
 
+import { getDifferences } from "../../scripts/bench/statistics";
 import { App } from "../../src/app/App";
 import { createServices, type TestServices } from "./createServices";
 
@@ -23,9 +24,7 @@ export async function renderApp(services: TestServices) {
       act(async () => services.clickEngine.advanceClock(durationMs)),
     getClickIntervalsMs() {
       const onsets = services.clickEngine.getOnsetTimesMs();
-      return onsets
-        .slice(1)
-        .map((timeMs, index) => Math.round(timeMs - onsets[index]));
+      return getDifferences(onsets).map(Math.round);
     },
     restartApp() {
       screen.unmount();
