@@ -57,7 +57,7 @@ class ClickProcessor extends AudioWorkletProcessor implements AudioOutput {
   private handleRequest(request: ProcessorRequest): ProcessorReply {
     this.heardContextTime = request.heardContextTime;
     const errorMessage = this.callCore(request.call);
-    return { ...pollCore(this.core, this, request), errorMessage };
+    return { ...pollCore(this.core, this, request.uptimeMs), errorMessage };
   }
 
   /** Returns the message of the core's error, if any. */

@@ -43,7 +43,7 @@ export class OfflineHost implements EngineTransport {
     };
   }
 
-  /** The time being heard. It serves as the audio, monotonic and Unix clock. */
+  /** The time being heard. It serves as the audio clock and the uptime clock. */
   get nowMs(): number {
     return (this.heardFrame * 1000) / this.options.sampleRate;
   }
@@ -123,8 +123,7 @@ export class OfflineHost implements EngineTransport {
   }
 
   private runPoll(): PollResult {
-    const times = { monotonicMs: this.nowMs, unixTimeMs: this.nowMs };
-    const result = pollCore(this.core, this.output, times);
+    const result = pollCore(this.core, this.output, this.nowMs);
     const delayFrames = this.convertToFrames(result.pollDelayMs ?? Infinity);
     this.nextPollFrame = this.heardFrame + Math.max(1, delayFrames);
     if (result.eventValues.length > 0) this.listener?.(result.eventValues);

@@ -84,15 +84,14 @@ export class ProcessorConnection {
   }
 
   private createRequest(call: CoreCall): ProcessorRequest {
-    const monotonicMs = performance.now();
+    const uptimeMs = performance.now();
     const { contextTime = 0, performanceTime } =
       this.context.getOutputTimestamp();
     // The timestamp is zero until the first block is heard.
-    const elapsedMs = performanceTime ? monotonicMs - performanceTime : 0;
+    const elapsedMs = performanceTime ? uptimeMs - performanceTime : 0;
     return {
       call,
-      monotonicMs,
-      unixTimeMs: Date.now(),
+      uptimeMs,
       heardContextTime: contextTime + elapsedMs / 1000,
     };
   }

@@ -1,21 +1,23 @@
 /** A typed view of the C API. tw_engine.h documents every function and constant. */
 
-const SIGNALS = [
-  "stop",
-  "interrupted",
-  "outputDisconnected",
-  "outputOpenFailed",
-  "appForeground",
-  "appBackground",
-] as const;
-const OUTPUT_COMMANDS = [null, "open", "reopen", "close"] as const;
+import { decodeEnum } from "../../modules/click-engine/src/codes";
+
+const SIGNAL_CODES = {
+  stop: 0,
+  interrupted: 1,
+  outputDisconnected: 2,
+  outputOpenFailed: 3,
+  appForeground: 4,
+  appBackground: 5,
+};
+const OUTPUT_COMMAND_CODES = { none: 0, open: 1, reopen: 2, close: 3 };
 const RESULT_OK = 0;
 const VALUE_BUFFER_LENGTH = 1024;
 
 export const MAX_BLOCK_FRAMES = 8192;
 
-export type Signal = (typeof SIGNALS)[number];
-export type OutputCommand = (typeof OUTPUT_COMMANDS)[number];
+export type Signal = keyof typeof SIGNAL_CODES;
+export type OutputCommand = keyof typeof OUTPUT_COMMAND_CODES;
 
 type Pointer = number;
 
@@ -24,17 +26,17 @@ interface CoreExports {
   _initialize(): void;
   malloc(byteCount: number): Pointer;
   tw_create_engine(): Pointer;
-  tw_describe_result(result: number): Pointer;
+  tw_describe_error(engine: Pointer): Pointer;
   tw_start(engine: Pointer, state: Pointer, length: number): number;
   tw_update(engine: Pointer, state: Pointer, length: number): number;
   tw_send_signal(engine: Pointer, signal: number): void;
   tw_is_playing(engine: Pointer): number;
-  tw_take_output_command(engine: Pointer, monotonicMs: number): 0 | 1 | 2 | 3;
+  tw_take_output_command(engine: Pointer, uptimeMs: number): number;
   tw_prepare_output(engine: Pointer, sampleRate: number): number;
   tw_read_events(
     engine: Pointer,
     heardFrame: number,
-    unixTimeMs: number,
+    uptimeMs: number,
     values: Pointer,
     length: number,
   ): number;
@@ -82,17 +84,18 @@ export class WasmCore {
   }
 
   sendSignal(signal: Signal): void {
-    this.api.tw_send_signal(this.engine, SIGNALS.indexOf(signal));
+    this.api.tw_send_signal(this.engine, SIGNAL_CODES[signal]);
   }
 
   isPlaying(): boolean {
     return this.api.tw_is_playing(this.engine) !== 0;
   }
 
-  takeOutputCommand(monotonicMs: number): OutputCommand {
-    return OUTPUT_COMMANDS[
-      this.api.tw_take_output_command(this.engine, monotonicMs)
-    ];
+  takeOutputCommand(uptimeMs: number): OutputCommand {
+    return decodeEnum(
+      OUTPUT_COMMAND_CODES,
+      this.api.tw_take_output_command(this.engine, uptimeMs),
+    );
   }
 
   /** Returns false if the core does not support `sampleRate`. */
@@ -101,7 +104,7 @@ export class WasmCore {
   }
 
   /** Returns every encoded event that is due. */
-  readEvents(heardFrame: number, unixTimeMs: number): number[] {
+  readEvents(heardFrame: number, uptimeMs: number): number[] {
     const { api, engine, values } = this;
     const eventValues: number[] = [];
     let valueCount: number;
@@ -109,7 +112,7 @@ export class WasmCore {
       valueCount = api.tw_read_events(
         engine,
         heardFrame,
-        unixTimeMs,
+        uptimeMs,
         values.byteOffset,
         values.length,
       );
@@ -139,7 +142,7 @@ export class WasmCore {
     if (result === RESULT_OK) return;
     const text = new Uint8Array(
       this.api.memory.buffer,
-      this.api.tw_describe_result(result),
+      this.api.tw_describe_error(this.engine),
     );
     // An AudioWorklet has no TextDecoder.
     throw new Error(String.fromCharCode(...text.subarray(0, text.indexOf(0))));

@@ -1,7 +1,7 @@
-import { encodeFailure } from "../../modules/click-engine/src/codec";
 import type { EngineTransport } from "../../modules/click-engine/src/createClickEngine";
 import { createClickEngine } from "../../modules/click-engine/src/createClickEngine";
 import type { ClickEngine } from "../../src/core/services/ClickEngine";
+import { encodeFailure } from "./encodeFailure";
 import { ProcessorConnection } from "./ProcessorConnection";
 
 function createWorkletTransport(): EngineTransport {

@@ -9,11 +9,6 @@ export interface AudioOutput {
   getHeardFrame(): number;
 }
 
-export interface PollTimes {
-  monotonicMs: number;
-  unixTimeMs: number;
-}
-
 export interface PollResult {
   eventValues: number[];
   isPlaying: boolean;
@@ -31,15 +26,15 @@ function openOutput(core: WasmCore, output: AudioOutput): void {
 export function pollCore(
   core: WasmCore,
   output: AudioOutput,
-  { monotonicMs, unixTimeMs }: PollTimes,
+  uptimeMs: number,
 ): PollResult {
   let command;
-  while ((command = core.takeOutputCommand(monotonicMs))) {
+  while ((command = core.takeOutputCommand(uptimeMs)) !== "none") {
     if (command !== "open") output.close();
     if (command !== "close") openOutput(core, output);
   }
   return {
-    eventValues: core.readEvents(output.getHeardFrame(), unixTimeMs),
+    eventValues: core.readEvents(output.getHeardFrame(), uptimeMs),
     isPlaying: core.isPlaying(),
     pollDelayMs: core.getPollDelayMs(),
   };

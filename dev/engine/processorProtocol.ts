@@ -1,4 +1,4 @@
-import type { PollResult, PollTimes } from "./pollCore";
+import type { PollResult } from "./pollCore";
 import type { Signal } from "./WasmCore";
 
 export const PROCESSOR_NAME = "click-engine";
@@ -13,8 +13,9 @@ export type CoreCall =
   | { type: "poll" };
 
 /** The processor makes the call, polls, and sends one reply. Replies keep their order. */
-export interface ProcessorRequest extends PollTimes {
+export interface ProcessorRequest {
   call: CoreCall;
+  uptimeMs: number;
   /** The AudioContext time, in seconds, that is leaving the speaker. */
   heardContextTime: number;
 }

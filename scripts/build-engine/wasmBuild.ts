@@ -15,7 +15,7 @@ const SOURCE_DIRECTORY = path.join(__dirname, "../../modules/click-engine/cpp");
 const EXPORTED_FUNCTIONS = [
   "malloc",
   "tw_create_engine",
-  "tw_describe_result",
+  "tw_describe_error",
   "tw_get_poll_delay_ms",
   "tw_is_playing",
   "tw_prepare_output",
@@ -37,6 +37,8 @@ const COMPILER_FLAGS = [
   "-fno-exceptions",
   "-fno-rtti",
   "-mexec-model=reactor",
+  // The default snprintf refers to stderr, which would add WASI imports.
+  "-lc-printscan-long-double",
   "-Wl,--strip-all",
   ...EXPORTED_FUNCTIONS.map((name) => `-Wl,--export=${name}`),
 ];

@@ -5,7 +5,8 @@ cd "$(dirname "$0")/../.."
 
 core_directory="$PWD/modules/click-engine/cpp"
 test_directory="$PWD/test/native/core"
-flags=(-std=c++20 -O1 -g -ffp-contract=off -Wall -Wextra -Wpedantic -Wshadow -Werror -I"$core_directory")
+flags=(-std=c++20 -O1 -g -ffp-contract=off -Wall -Wextra -Wpedantic -Wshadow -Werror -I"$core_directory"
+  -DCONTRACT_FIXTURE_PATH="\"$PWD/test/fixtures/engine-contract.json\"")
 
 clang-format --dry-run --Werror "$core_directory"/* "$test_directory"/*
 printf '%s\0' "$core_directory"/*.cpp |

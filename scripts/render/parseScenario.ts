@@ -7,6 +7,7 @@ import type { PlaybackState } from "../../src/core/services/ClickEngine";
 import { JsonObjectSchema } from "../../src/models/JsonObject";
 import { resizeAccents } from "../../src/models/Meter";
 import { createIntegerSchema } from "../../src/models/numberSchemas";
+import { parseOrThrow } from "../../src/models/parseOrThrow";
 
 const SAMPLE_RATE_RANGE = { min: 8000, max: 192_000 };
 const BLOCK_FRAMES_RANGE = { min: 1, max: MAX_BLOCK_FRAMES };
@@ -42,23 +43,6 @@ export interface Scenario extends Omit<
   updates: { atMs: number; load: boolean; state: PlaybackState }[];
 }
 
-function describeIssue(issue: v.BaseIssue<unknown>): string {
-  if (issue.expected === "never") return "unknown field";
-  return issue.input === undefined ? "missing field" : issue.message;
-}
-
-/** Runs `parse`, and names the offending field in a validation error. */
-function parseAtPath<T>(path: string, parse: () => T): T {
-  try {
-    return parse();
-  } catch (error) {
-    if (!v.isValiError(error)) throw error;
-    const [issue] = error.issues;
-    const fieldPath = [path, v.getDotPath(issue)].filter(Boolean).join(".");
-    throw new Error(`${fieldPath}: ${describeIssue(issue)}`, { cause: error });
-  }
-}
-
 /** The app's schemas drop unknown fields, which would hide a misspelling. */
 function rejectUnknownFields(
   path: string,
@@ -73,7 +57,7 @@ function rejectUnknownFields(
 }
 
 function parseState(path: string, input: unknown): PlaybackState {
-  const state = parseAtPath(path, () => parsePlaybackState(input));
+  const state = parsePlaybackState(input, path);
   rejectUnknownFields(path, input, state);
   return state;
 }
@@ -100,9 +84,7 @@ function overlayState(
 
 /** Throws an error that names the invalid field. docs/engine.md describes the format. */
 export function parseScenario(input: unknown): Scenario {
-  const scenario = parseAtPath("scenario", () =>
-    v.parse(ScenarioSchema, input),
-  );
+  const scenario = parseOrThrow(ScenarioSchema, input, "scenario");
   const state = parseState("scenario.state", scenario.state);
   const sortedEntries = [...scenario.updates.entries()].sort(
     ([, a], [, b]) => a.atMs - b.atMs,

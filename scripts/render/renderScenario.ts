@@ -17,7 +17,7 @@ export async function renderScenario(
   const endMs = scenario.seconds * 1000;
   const host = new OfflineHost({ sampleRate, blockFrames, onBlock });
   const engine = createClickEngine(host, {
-    getUnixTimeMs: () => host.nowMs,
+    getUptimeMs: () => host.nowMs,
     createDriftSeed: driftSeed === undefined ? undefined : () => driftSeed,
   });
   engine.subscribe((event) => {

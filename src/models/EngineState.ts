@@ -111,10 +111,12 @@ export const EngineStateSchema = v.pipe(
   CompleteStateSchema,
   v.check(
     (state) => state.accents.length === state.meterNum,
-    "accents.length must equal meterNum",
+    ({ input }) =>
+      `accents.length must equal meterNum (${input.meterNum}) but is ${input.accents.length}`,
   ),
   v.check(
     (state) => !state.grouping || sumGroups(state.grouping) === state.meterNum,
-    "grouping must sum to meterNum",
+    ({ input }) =>
+      `grouping must sum to meterNum (${input.meterNum}) but is [${input.grouping?.join()}]`,
   ),
 );

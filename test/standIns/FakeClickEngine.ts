@@ -26,7 +26,7 @@ export class FakeClickEngine implements ClickEngine {
   });
   private driftSeed = 0;
   private readonly adapter = createClickEngine(this.host, {
-    getUnixTimeMs: () => this.nowMs,
+    getUptimeMs: () => this.nowMs,
     createDriftSeed: () => ++this.driftSeed,
   });
   private shouldFailNextStart = false;

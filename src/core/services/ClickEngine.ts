@@ -1,11 +1,10 @@
 import type { EngineState } from "../../models/EngineState";
 import type { Accent } from "../../models/Meter";
 import type { Voice } from "../../models/Poly";
-import type { Settings } from "../../models/Settings";
+import type { AudibleSettings } from "../../models/Settings";
 
 /** Everything that decides what is heard. */
-export type PlaybackState = EngineState &
-  Pick<Settings, "swingPercent" | "countIn" | "decimalBpm">;
+export type PlaybackState = EngineState & AudibleSettings;
 
 export interface TrainerProgress {
   /** Counts from 1 to `barsPerStep`. */

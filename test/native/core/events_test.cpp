@@ -10,7 +10,7 @@ TEST_CASE_FIXTURE(SimulatedHost,
   CHECK(events.empty());
   AdvanceTo(285);
   CHECK(events.at(0).audio_clock_ms == 100);
-  CHECK(events.at(0).heard_unix_ms == 300);
+  CHECK(events.at(0).heard_uptime_ms == 300);
 }
 
 TEST_CASE_FIXTURE(SimulatedHost,

@@ -9,7 +9,8 @@ TEST_CASE(
   for (const WireState& wire_state :
        {WireState{.bpm = 20}, WireState{.mode = kPolyMode, .bpm = 400}}) {
     tw::State state{};
-    REQUIRE(tw::DecodeState(EncodeState(wire_state), state) == TW_OK);
+    tw::ErrorMessage error;
+    REQUIRE(tw::DecodeState(EncodeState(wire_state), state, error) == TW_OK);
     tw::Plan plan;
     plan.BeginRun(state);
     for (int tick_index = 0; tick_index < 500; ++tick_index) {

@@ -1,6 +1,8 @@
 #include <doctest/doctest.h>
 
 #include <cmath>
+#include <string>
+#include <utility>
 
 #include "simulated_host.h"
 
@@ -54,6 +56,19 @@ TEST_CASE("a value just outside its range is refused") {
   for (const WireState& state : states) {
     CheckRefusal(EncodeState(state).data(), kWireStateLength,
                  TW_ERROR_STATE_VALUE);
+  }
+}
+
+TEST_CASE("a refusal names the first invalid field and its value") {
+  const std::pair<WireState, std::string> cases[] = {
+      {{.bpm = 400.1, .sound = 9}, "bpm is 400.1, expected 20 to 400"},
+      {{.beats_per_bar = 3.5}, "meterNum is 3.5, expected an integer"},
+      {{.pulse_count_b = HUGE_VAL}, "poly.b is inf, expected 1 to 16"},
+  };
+  for (const auto& [state, expected_message] : cases) {
+    const EnginePointer engine = CreateEngine();
+    tw_start(engine.get(), EncodeState(state).data(), kWireStateLength);
+    CHECK(tw_describe_error(engine.get()) == expected_message);
   }
 }
 

@@ -30,7 +30,7 @@ struct WireState {
 };
 
 struct WireEvent {
-  double type, run_id, revision, audio_clock_ms, heard_unix_ms;
+  double type, run_id, revision, audio_clock_ms, heard_uptime_ms;
   double bar, beat, sub, accent, voice, bpm;
   double bar_in_step, next_bpm, drift_target_bpm;
 };
@@ -43,10 +43,10 @@ inline auto EncodeState(const WireState& state) {
 
 inline std::vector<WireEvent> ReadDueEvents(TWEngine* engine,
                                             double heard_frame,
-                                            double unix_time_ms) {
+                                            double uptime_ms) {
   std::vector<WireEvent> events;
   double values[TW_EVENT_BUFFER_LENGTH];
-  while (const int count = tw_read_events(engine, heard_frame, unix_time_ms,
+  while (const int count = tw_read_events(engine, heard_frame, uptime_ms,
                                           values, TW_EVENT_BUFFER_LENGTH)) {
     const size_t first_index = events.size();
     events.resize(first_index + count * sizeof(double) / sizeof(WireEvent));

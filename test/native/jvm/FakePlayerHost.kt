@@ -4,8 +4,7 @@ import java.io.IOException
 
 /** Records what the player holds, on a manual clock. */
 internal class FakePlayerHost : PlayerHost {
-    override var monotonicMs = 0.0
-    override val unixTimeMs: Double get() = monotonicMs
+    override var uptimeMs = 0.0
 
     var canOpenOutput = true
     var canBeginSession = true
@@ -50,14 +49,14 @@ internal class FakePlayerHost : PlayerHost {
 
     override fun schedulePoll(poll: Runnable, delayMs: Double) {
         scheduledPoll = poll.takeIf { delayMs >= 0 }
-        pollTimeMs = monotonicMs + delayMs
+        pollTimeMs = uptimeMs + delayMs
     }
 
     fun advanceClock(durationMs: Int) = repeat(durationMs) {
-        monotonicMs += 1
+        uptimeMs += 1
         outputs.find { it.isOpen && !it.isDisconnected }?.renderMillisecond()
         val poll = scheduledPoll
-        if (poll != null && monotonicMs >= pollTimeMs) {
+        if (poll != null && uptimeMs >= pollTimeMs) {
             scheduledPoll = null
             poll.run()
         }

@@ -79,7 +79,7 @@ internal class PlayerTest(private val state: DoubleArray) {
     @Test
     fun `an invalid state rejects update and playback continues`() {
         player.start(state)
-        assertFails("NaN") { player.update(DoubleArray(state.size) { Double.NaN }) }
+        assertFails("runId is nan") { player.update(DoubleArray(state.size) { Double.NaN }) }
         assertEquals(true, player.isPlaying)
     }
 
