@@ -7,7 +7,7 @@ import type {
   ProcessorRequest,
 } from "./processorProtocol";
 import { PROCESSOR_NAME } from "./processorProtocol";
-import { WasmCore } from "./WasmCore";
+import { type OutputTimestamp, WasmCore } from "./WasmCore";
 
 /** Runs the core on the audio thread, where a blocked page cannot delay a click. */
 class ClickProcessor extends AudioWorkletProcessor implements AudioOutput {
@@ -39,10 +39,13 @@ class ClickProcessor extends AudioWorkletProcessor implements AudioOutput {
     this.isOpen = false;
   }
 
-  getHeardFrame(): number {
-    return (
-      this.heardContextTime * sampleRate - (this.originFrame ?? currentFrame)
-    );
+  getTimestamp(): OutputTimestamp | null {
+    if (!this.isOpen) return null;
+    return {
+      heardFrame:
+        this.heardContextTime * sampleRate - (this.originFrame ?? currentFrame),
+      isMeasured: this.heardContextTime > 0 && this.originFrame !== null,
+    };
   }
 
   process(_inputs: Float32Array[][], outputs: Float32Array[][]): boolean {

@@ -39,7 +39,13 @@ export class OfflineHost implements EngineTransport {
       close: () => {
         this.openedFrame = null;
       },
-      getHeardFrame: () => this.heardFrame - (this.openedFrame ?? 0),
+      getTimestamp: () =>
+        this.openedFrame === null
+          ? null
+          : {
+              heardFrame: this.heardFrame - this.openedFrame,
+              isMeasured: true,
+            },
     };
   }
 

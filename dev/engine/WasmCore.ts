@@ -9,6 +9,7 @@ const SIGNAL_CODES = {
   outputOpenFailed: 3,
   appForeground: 4,
   appBackground: 5,
+  outputGap: 6,
 };
 const OUTPUT_COMMAND_CODES = { none: 0, open: 1, reopen: 2, close: 3 };
 const RESULT_OK = 0;
@@ -18,6 +19,12 @@ export const MAX_BLOCK_FRAMES = 8192;
 
 export type Signal = keyof typeof SIGNAL_CODES;
 export type OutputCommand = keyof typeof OUTPUT_COMMAND_CODES;
+
+export interface OutputTimestamp {
+  /** Counts from the output's opening. */
+  heardFrame: number;
+  isMeasured: boolean;
+}
 
 type Pointer = number;
 
@@ -33,13 +40,13 @@ interface CoreExports {
   tw_is_playing(engine: Pointer): number;
   tw_take_output_command(engine: Pointer, uptimeMs: number): number;
   tw_prepare_output(engine: Pointer, sampleRate: number): number;
-  tw_read_events(
+  tw_report_timestamp(
     engine: Pointer,
     heardFrame: number,
     uptimeMs: number,
-    values: Pointer,
-    length: number,
-  ): number;
+    isMeasured: number,
+  ): void;
+  tw_read_events(engine: Pointer, values: Pointer, length: number): number;
   tw_get_poll_delay_ms(engine: Pointer): number;
   tw_render(engine: Pointer, samples: Pointer, frameCount: number): void;
 }
@@ -103,19 +110,25 @@ export class WasmCore {
     return this.api.tw_prepare_output(this.engine, sampleRate) === RESULT_OK;
   }
 
+  reportTimestamp(
+    { heardFrame, isMeasured }: OutputTimestamp,
+    uptimeMs: number,
+  ): void {
+    this.api.tw_report_timestamp(
+      this.engine,
+      heardFrame,
+      uptimeMs,
+      Number(isMeasured),
+    );
+  }
+
   /** Returns every encoded event that is due. */
-  readEvents(heardFrame: number, uptimeMs: number): number[] {
+  readEvents(): number[] {
     const { api, engine, values } = this;
     const eventValues: number[] = [];
     let valueCount: number;
     do {
-      valueCount = api.tw_read_events(
-        engine,
-        heardFrame,
-        uptimeMs,
-        values.byteOffset,
-        values.length,
-      );
+      valueCount = api.tw_read_events(engine, values.byteOffset, values.length);
       eventValues.push(...values.subarray(0, valueCount));
     } while (valueCount > 0);
     return eventValues;

@@ -1,12 +1,12 @@
-import type { WasmCore } from "./WasmCore";
+import type { OutputTimestamp, WasmCore } from "./WasmCore";
 
 export interface AudioOutput {
   readonly sampleRate: number;
   /** Returns false if the output cannot be opened. */
   open(): boolean;
   close(): void;
-  /** Counts from the latest `open`. */
-  getHeardFrame(): number;
+  /** Null while the output is closed. */
+  getTimestamp(): OutputTimestamp | null;
 }
 
 export interface PollResult {
@@ -33,8 +33,10 @@ export function pollCore(
     if (command !== "open") output.close();
     if (command !== "close") openOutput(core, output);
   }
+  const timestamp = output.getTimestamp();
+  if (timestamp) core.reportTimestamp(timestamp, uptimeMs);
   return {
-    eventValues: core.readEvents(output.getHeardFrame(), uptimeMs),
+    eventValues: core.readEvents(),
     isPlaying: core.isPlaying(),
     pollDelayMs: core.getPollDelayMs(),
   };

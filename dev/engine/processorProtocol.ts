@@ -16,7 +16,7 @@ export type CoreCall =
 export interface ProcessorRequest {
   call: CoreCall;
   uptimeMs: number;
-  /** The AudioContext time, in seconds, that is leaving the speaker. */
+  /** The AudioContext time, in seconds, that is leaving the speaker. 0 while unknown. */
   heardContextTime: number;
 }
 

@@ -21,6 +21,7 @@ const EXPORTED_FUNCTIONS = [
   "tw_prepare_output",
   "tw_read_events",
   "tw_render",
+  "tw_report_timestamp",
   "tw_send_signal",
   "tw_start",
   "tw_take_output_command",

@@ -1,4 +1,5 @@
 import { atom } from "jotai";
+import * as v from "valibot";
 
 import { EMPTY_DRIFT_RUN } from "../core/drift/driftRun";
 import type {
@@ -6,6 +7,7 @@ import type {
   PlaybackState,
   UpdateOptions,
 } from "../core/services/ClickEngine";
+import { AudibleSettingsSchema } from "../models/Settings";
 import {
   clearBeatsAtom,
   driftRunAtom,
@@ -32,10 +34,8 @@ export const isStoppedAtom = atom((get) => get(statusAtom) === "stopped");
 export const isPlayingAtom = atom((get) => get(statusAtom) === "playing");
 
 const playbackStateAtom = atom((get): PlaybackState => {
-  const { lastState, swingPercent, countIn, decimalBpm } = get(
-    storedSettings.valueAtom,
-  );
-  return { ...lastState, swingPercent, countIn, decimalBpm };
+  const settings = get(storedSettings.valueAtom);
+  return { ...settings.lastState, ...v.parse(AudibleSettingsSchema, settings) };
 });
 
 const resetRunAtom = atom(null, (get, set, status: PlaybackStatus) => {

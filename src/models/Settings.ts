@@ -11,6 +11,7 @@ export const AudibleSettingsSchema = v.object({
   decimalBpm: v.optional(v.boolean(), false),
   swingPercent: v.optional(createIntegerSchema(SWING_PERCENT_RANGE), 66),
   countIn: v.optional(v.boolean(), false),
+  mixWithOthers: v.optional(v.boolean(), false),
 });
 
 export const SettingsSchema = v.object({

@@ -1,7 +1,7 @@
 import { basename, dirname, parse } from "node:path";
 
 import {
-  ANDROID_SHELL,
+  ANDROID_HOST,
   findCaptures,
   listFiles,
   parseXml,
@@ -28,14 +28,14 @@ function listResources(path: string) {
 }
 
 test.each(
-  [APP_SOURCES, ANDROID_SHELL].flatMap((directory) =>
+  [APP_SOURCES, ANDROID_HOST].flatMap((directory) =>
     listFiles(directory, /\.xml$/),
   ),
 )("%s parses", (path) => {
   expect(() => parseXml(path)).not.toThrow();
 });
 
-test.each([`${APP_SOURCES}/main`, ANDROID_SHELL])(
+test.each([`${APP_SOURCES}/main`, ANDROID_HOST])(
   "every resource that %s refers to exists",
   (sourceSet) => {
     const resources = listFiles(`${sourceSet}/res`, /\.(xml|png)$/).flatMap(
@@ -57,7 +57,7 @@ test("a release build declares no network permission and none that prompts", () 
   const sourceSets = [
     `${APP_SOURCES}/main`,
     `${APP_SOURCES}/release`,
-    ANDROID_SHELL,
+    ANDROID_HOST,
   ];
   expect(sourceSets.flatMap(listPermissions)).toEqual([
     "android.permission.FOREGROUND_SERVICE",

@@ -11,7 +11,7 @@ import sharp from "sharp";
 
 import {
   findCaptures,
-  IOS_SHELL,
+  IOS_HOST,
   listFiles,
   parseXml,
   readText,
@@ -92,7 +92,7 @@ test("the app icon is what the App Store accepts", async () => {
 
 // A misspelt selector compiles, and crashes when its notification arrives.
 test("every @selector names a method of its own file", () => {
-  const missingSelectors = listFiles(IOS_SHELL, /\.mm?$/)
+  const missingSelectors = listFiles(IOS_HOST, /\.mm?$/)
     .map(readText)
     .flatMap((source) => {
       const methods = findCaptures(source, /^- \(\w+\)(\w+:?)/gm);

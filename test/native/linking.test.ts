@@ -2,9 +2,9 @@ import { execFileSync } from "node:child_process";
 import { rmSync } from "node:fs";
 
 import {
-  ANDROID_SHELL,
+  ANDROID_HOST,
   findCaptures,
-  IOS_SHELL,
+  IOS_HOST,
   KOTLIN_SOURCES,
   listFiles,
   readText,
@@ -62,7 +62,7 @@ describe("codegen", () => {
     readText("modules/click-engine/src/NativeClickEngine.ts"),
     /^ {2}(\w+)\(/gm,
   ).length;
-  const iosModule = readText(`${IOS_SHELL}/TWClickEngineModule.mm`);
+  const iosModule = readText(`${IOS_HOST}/TWClickEngineModule.mm`);
 
   beforeAll(() => {
     rmSync(CODEGEN_DIRECTORY, { recursive: true, force: true });
@@ -74,7 +74,7 @@ describe("codegen", () => {
     );
   });
 
-  test("the Android shell implements every generated method", () => {
+  test("the Android host implements every generated method", () => {
     const spec = readGeneratedFile(/NativeClickEngineSpec\.java$/);
     const expected = findCaptures(spec, /public abstract (.*\));/g).map(
       convertToKotlinSignature,
@@ -87,7 +87,7 @@ describe("codegen", () => {
     expect(implemented).toEqual(expect.arrayContaining(expected));
   });
 
-  test("the iOS shell implements every generated method", () => {
+  test("the iOS host implements every generated method", () => {
     const header = readGeneratedFile(/ReactCodegen.*ClickEngineSpec\.h$/);
     const [protocol] = findCaptures(header, /@protocol(.*?)@end/gs);
     const expected = findCaptures(protocol, /^- ([^;]*);/gm).map(
@@ -111,7 +111,7 @@ describe("codegen", () => {
 test.each(["Engine", "OboeOutput"])(
   "each external function of %s.kt has a JNI function",
   (className) => {
-    const jniSource = listFiles(`${ANDROID_SHELL}/cpp`, /\.cpp$/)
+    const jniSource = listFiles(`${ANDROID_HOST}/cpp`, /\.cpp$/)
       .map(readText)
       .join("");
     const declared = findCaptures(

@@ -3,9 +3,9 @@ import { join } from "node:path";
 
 import { DOMParser, onWarningStopParsing } from "@xmldom/xmldom";
 
-export const ANDROID_SHELL = "modules/click-engine/android/src/main";
-export const KOTLIN_SOURCES = `${ANDROID_SHELL}/java/app/tactwell/clickengine`;
-export const IOS_SHELL = "modules/click-engine/ios";
+export const ANDROID_HOST = "modules/click-engine/android/src/main";
+export const KOTLIN_SOURCES = `${ANDROID_HOST}/java/app/tactwell/clickengine`;
+export const IOS_HOST = "modules/click-engine/ios";
 
 export function readText(path: string) {
   return readFileSync(path, "utf8");

@@ -5,6 +5,7 @@ import type {
   ClickEngine,
   EngineEvent,
   PlaybackState,
+  StartOptions,
   UpdateOptions,
 } from "../../src/core/services/ClickEngine";
 
@@ -39,11 +40,11 @@ export class FakeClickEngine implements ClickEngine {
     return this.host.nowMs;
   }
 
-  start(state: PlaybackState) {
+  start(state: PlaybackState, options?: StartOptions) {
     this.host.canOpenOutput = true;
     if (this.shouldFailNextStart) this.disconnectOutput();
     this.shouldFailNextStart = false;
-    return this.adapter.start(state);
+    return this.adapter.start(state, options);
   }
 
   stop() {
@@ -52,6 +53,10 @@ export class FakeClickEngine implements ClickEngine {
 
   update(state: PlaybackState, options?: UpdateOptions) {
     return this.adapter.update(state, options);
+  }
+
+  nudge(direction: 1 | -1) {
+    return this.adapter.nudge(direction);
   }
 
   getStatus() {

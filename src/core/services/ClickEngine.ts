@@ -51,6 +51,17 @@ export type EngineEvent =
   /** Emitted just before the first beat that plays the latest deferred change. */
   | { type: "changeApplied" };
 
+/** The beat at `beatIndex`, counted from 0 at the first beat of bar 1, is heard at `uptimeMs`. */
+export interface BeatAnchor {
+  beatIndex: number;
+  uptimeMs: number;
+}
+
+export interface StartOptions {
+  /** Starts, with no count-in, on the anchor's next beat that can still be heard. */
+  anchor?: BeatAnchor;
+}
+
 export interface UpdateOptions {
   /** Marks a preset load or the Trainer's Start: the whole state starts on the next bar. */
   isLoad?: boolean;
@@ -63,11 +74,13 @@ export interface EngineStatus {
 /** Listeners only receive events of the run that the latest `start` began. */
 export interface ClickEngine {
   /** Begins a new run. Rejects if `state` is invalid or the output cannot be opened. */
-  start(state: PlaybackState): Promise<void>;
+  start(state: PlaybackState, options?: StartOptions): Promise<void>;
   /** No beat is emitted after this call. */
   stop(): void;
   /** Rejects if `state` is invalid, and playback continues unchanged. */
   update(state: PlaybackState, options?: UpdateOptions): Promise<void>;
+  /** Moves the run 10 ms later (1) or earlier (-1), from the next beat. */
+  nudge(direction: 1 | -1): Promise<void>;
   /** Resolves after every earlier call has taken effect. */
   getStatus(): Promise<EngineStatus>;
   /** Returns the unsubscribe function. */

@@ -28,8 +28,10 @@ TEST_CASE("the engine allocates once, when it is created") {
     state.mode = state.load_count = mode;
     tw_update(engine.get(), EncodeState(state).data(), kWireStateLength);
     for (int block_index = 0; block_index < 300; ++block_index) {
+      tw_take_output_command(engine.get(), 0);
       tw_render(engine.get(), samples, 480);
-      tw_read_events(engine.get(), 1e9, 0, values, TW_EVENT_BUFFER_LENGTH);
+      tw_report_timestamp(engine.get(), 1e9, 0, true);
+      tw_read_events(engine.get(), values, TW_EVENT_BUFFER_LENGTH);
     }
   }
   const int count = allocation_count;

@@ -31,10 +31,16 @@ struct Contract {
   }
 
   json DescribeHeader(const State& state) {
-    return {{"runId", state.run_id},
-            {"revision", state.revision},
-            {"loadCount", state.load_count},
-            {"driftSeed", state.drift_seed}};
+    json header = {{"runId", state.run_id},
+                   {"revision", state.revision},
+                   {"loadCount", state.load_count},
+                   {"driftSeed", state.drift_seed},
+                   {"nudgeCount", state.nudge_count}};
+    if (state.has_anchor) {
+      header["anchor"] = {{"beatIndex", state.anchor_beat_index},
+                          {"uptimeMs", state.anchor_uptime_ms}};
+    }
+    return header;
   }
 
   json DescribeFields(const State& state) {
@@ -47,6 +53,7 @@ struct Contract {
         {"bpm", state.bpm_tenths / 10.0},
         {"decimalBpm", state.has_decimal_bpm},
         {"countIn", state.has_count_in},
+        {"mixWithOthers", state.mixes_with_others},
         {"meterNum", state.beats_per_bar},
         {"subdivision", GetName("subdivision", state.subdivision)},
         {"swingPercent", state.swing_percent},

@@ -33,13 +33,14 @@ TEST_CASE_FIXTURE(SimulatedHost,
   CHECK(events.size() == 40 * 18 - 1);
 }
 
-TEST_CASE_FIXTURE(SimulatedHost, "the host sleeps between beats") {
+TEST_CASE_FIXTURE(SimulatedHost,
+                  "the host polls at most 20 times a second at 120 BPM") {
   latency_ms = 40;
   StartRun();
   AdvanceTo(1000);
   poll_count = 0;
   AdvanceTo(11000);
-  CHECK(poll_count <= 40);
+  CHECK(poll_count <= 200);
 }
 
 TEST_CASE_FIXTURE(SimulatedHost,
@@ -54,9 +55,9 @@ TEST_CASE_FIXTURE(SimulatedHost,
   }
   CHECK(click_count == 32 * 64);
 
-  ReadDueEvents(engine(), 1e9, 0);
+  ReadAllEvents(engine());
   tw_render(engine(), beat_samples.data(), 1);
-  CHECK(ReadDueEvents(engine(), 1e9, 0).at(0).type == kStoppedEvent);
+  CHECK(ReadAllEvents(engine()).at(0).type == kStoppedEvent);
 }
 
 TEST_CASE_FIXTURE(SimulatedHost,

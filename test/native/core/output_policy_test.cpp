@@ -1,5 +1,8 @@
 #include <doctest/doctest.h>
 
+#include <algorithm>
+#include <utility>
+
 #include "simulated_host.h"
 
 namespace {
@@ -30,7 +33,8 @@ TEST_CASE_FIXTURE(PlayingHost,
   CHECK(tw_get_poll_delay_ms(engine()) < 0);
 }
 
-TEST_CASE_FIXTURE(PlayingHost, "Play during the linger keeps the output open") {
+TEST_CASE_FIXTURE(PlayingHost,
+                  "Play before the idle timeout keeps the output open") {
   SendSignal(TW_SIGNAL_STOP);
   AdvanceTo(30000);
   StartRun();
@@ -58,7 +62,7 @@ TEST_CASE(
     "an idle output closes without an event when the app loses it or leaves") {
   for (const TWSignal signal :
        {TW_SIGNAL_INTERRUPTED, TW_SIGNAL_OUTPUT_DISCONNECTED,
-        TW_SIGNAL_APP_BACKGROUND}) {
+        TW_SIGNAL_OUTPUT_STOPPED, TW_SIGNAL_APP_BACKGROUND}) {
     PlayingHost host;
     host.SendSignal(TW_SIGNAL_STOP);
     host.AdvanceTo(2000);
@@ -94,26 +98,25 @@ TEST_CASE("a reopen at another sample rate keeps the tempo and the position") {
 }
 
 TEST_CASE_FIXTURE(PlayingHost,
-                  "a reopened output plays 100 ms of silence first") {
+                  "a click within a reopened output's lead-in is skipped") {
   AdvanceTo(1090);
   SendSignal(TW_SIGNAL_OUTPUT_DISCONNECTED);
   AdvanceTo(2000);
-  CHECK(onset_times_ms == std::vector{1190, 1690});
+  CHECK(onset_times_ms == std::vector{1600});
 }
 
 TEST_CASE_FIXTURE(PlayingHost,
                   "a failed reopen is retried after 500 ms, each time") {
-  for (const int time_ms : {1000, 1600}) {
+  for (const int time_ms : {1000, 5000}) {
     AdvanceTo(time_ms);
     failing_open_count = 1;
     SendSignal(TW_SIGNAL_OUTPUT_DISCONNECTED);
   }
-  AdvanceTo(3000);
+  AdvanceTo(6000);
   CHECK(commands == Commands{{1000, TW_OUTPUT_REOPEN},
                              {1500, TW_OUTPUT_OPEN},
-                             {1600, TW_OUTPUT_REOPEN},
-                             {2100, TW_OUTPUT_OPEN}});
-  CHECK(events.at(0).beat == 3);
+                             {5000, TW_OUTPUT_REOPEN},
+                             {5500, TW_OUTPUT_OPEN}});
 }
 
 TEST_CASE_FIXTURE(PlayingHost, "a failed retry ends the run") {
@@ -138,7 +141,86 @@ TEST_CASE_FIXTURE(PlayingHost, "a stalled output is reopened after about 2 s") {
   CHECK(commands.empty());
   AdvanceTo(3500);
   CHECK(commands.at(0).command == TW_OUTPUT_REOPEN);
-  CHECK(events.at(0).beat == 3);
+}
+
+TEST_CASE_FIXTURE(PlayingHost, "the grid survives a stalled output") {
+  is_stalled = true;
+  AdvanceTo(4200);
+  CHECK(onset_times_ms == std::vector{3600, 4100});
+}
+
+TEST_CASE("an output that disconnects after every open ends the run") {
+  for (const int latency_ms : {0, 300}) {
+    for (const int lifetime_ms : {0, 20, 400, 2000}) {
+      SimulatedHost host;
+      host.latency_ms = latency_ms;
+      host.output_lifetime_ms = lifetime_ms;
+      host.StartRun();
+      host.AdvanceTo(60000);
+      const auto is_open = [](const TimedCommand& entry) {
+        return entry.command != TW_OUTPUT_CLOSE;
+      };
+      CHECK(std::count_if(host.commands.begin(), host.commands.end(),
+                          is_open) == 5);
+      CHECK(host.events.back().type == kFailedEvent);
+    }
+  }
+}
+
+TEST_CASE_FIXTURE(PlayingHost, "occasional disconnects never end the run") {
+  output_lifetime_ms = 5000;
+  AdvanceTo(60000);
+  CHECK(is_playing());
+}
+
+TEST_CASE_FIXTURE(SimulatedHost,
+                  "a gap before the first timestamps loses no first click") {
+  StartRun();
+  AdvanceTo(20);
+  latency_ms = 200;
+  SendSignal(TW_SIGNAL_OUTPUT_GAP);
+  AdvanceTo(700);
+  CHECK(onset_times_ms == std::vector{100, 600});
+}
+
+TEST_CASE_FIXTURE(SimulatedHost,
+                  "a reopen before the first timestamps loses no first click") {
+  StartRun();
+  AdvanceTo(20);
+  SendSignal(TW_SIGNAL_OUTPUT_DISCONNECTED);
+  AdvanceTo(700);
+  CHECK(onset_times_ms == std::vector{120, 620});
+}
+
+TEST_CASE_FIXTURE(PlayingHost,
+                  "an output that stops unannounced counts as interrupted") {
+  is_stalled = true;
+  SendSignal(TW_SIGNAL_OUTPUT_STOPPED);
+  AdvanceTo(10000);
+  CHECK(commands.size() == 1);
+  CheckOnlyEvent(kInterruptedEvent);
+}
+
+TEST_CASE("an output that stops near a configuration change is reopened") {
+  for (const auto& [first, second] :
+       {std::pair(TW_SIGNAL_CONFIGURATION_CHANGED, TW_SIGNAL_OUTPUT_STOPPED),
+        std::pair(TW_SIGNAL_OUTPUT_STOPPED, TW_SIGNAL_CONFIGURATION_CHANGED)}) {
+    PlayingHost host;
+    host.SendSignal(first);
+    host.AdvanceTo(1200);
+    host.SendSignal(second);
+    host.AdvanceTo(5000);
+    CHECK(host.commands == Commands{{1200, TW_OUTPUT_REOPEN}});
+  }
+}
+
+TEST_CASE_FIXTURE(PlayingHost,
+                  "an old configuration change does not explain a stop") {
+  SendSignal(TW_SIGNAL_CONFIGURATION_CHANGED);
+  AdvanceTo(2000);
+  SendSignal(TW_SIGNAL_OUTPUT_STOPPED);
+  AdvanceTo(10000);
+  CHECK(events.back().type == kInterruptedEvent);
 }
 
 TEST_CASE_FIXTURE(SimulatedHost, "an output that never renders ends the run") {

@@ -1,5 +1,7 @@
 #include <doctest/doctest.h>
 
+#include <utility>
+
 #include "random_state.h"
 #include "simulated_host.h"
 
@@ -25,6 +27,9 @@ void ApplyRandomAction(SimulatedHost& host, std::mt19937& random, int& run_id) {
     host.failing_open_count = DrawInteger(random, 1, 2);
   } else if (action == 17) {
     host.is_stalled = true;
+  } else if (action == 18) {
+    host.latency_ms = DrawInteger(random, 0, 300);
+    host.SendSignal(TW_SIGNAL_OUTPUT_GAP);
   }
   if (DrawInteger(random, 0, 2) > 0)
     host.AdvanceTo(host.now_ms() + DrawInteger(random, 1, 900));
@@ -44,17 +49,14 @@ void CheckEventOrder(const std::vector<WireEvent>& events) {
   }
 }
 
-void CheckNoBeatIsSkipped(const std::vector<WireEvent>& events) {
+void CheckNoBeatRepeats(const std::vector<WireEvent>& events) {
   WireEvent previous{};
   for (const WireEvent& event : events) {
     if (event.type != kBeatEvent || event.sub != 0 || event.voice != 0)
       continue;
-    if (event.run_id != previous.run_id) {
-      REQUIRE((event.bar <= 1 && event.beat == 1));
-    } else if (event.bar == previous.bar) {
-      REQUIRE(event.beat == previous.beat + 1);
-    } else {
-      REQUIRE((event.bar == previous.bar + 1 && event.beat == 1));
+    if (event.run_id == previous.run_id) {
+      REQUIRE(std::pair(event.bar, event.beat) >
+              std::pair(previous.bar, previous.beat));
     }
     previous = event;
   }
@@ -79,7 +81,7 @@ TEST_CASE("random lifecycle sequences keep every invariant") {
       REQUIRE((tw_get_poll_delay_ms(host.engine()) < 0) == is_idle);
     }
     CheckEventOrder(host.events);
-    CheckNoBeatIsSkipped(host.events);
+    CheckNoBeatRepeats(host.events);
     CHECK(host.peak > 0);
     CHECK(host.peak < 1);
 

@@ -30,9 +30,9 @@ TEST_CASE("a state of the wrong length is refused, and the run continues") {
   }
 }
 
-TEST_CASE("NaN, infinity, a negative or a huge value is refused at any index") {
+TEST_CASE("NaN, infinity or a huge value is refused at any index") {
   for (int index = 0; index < kWireStateLength; ++index) {
-    for (const double value : {std::nan(""), HUGE_VAL, -1.0, 1e10}) {
+    for (const double value : {std::nan(""), HUGE_VAL, -1e10, 1e13}) {
       CAPTURE(index);
       auto values = EncodeState({.bpm = 200});
       values[index] = value;
@@ -43,14 +43,12 @@ TEST_CASE("NaN, infinity, a negative or a huge value is refused at any index") {
 
 TEST_CASE("a value just outside its range is refused") {
   const WireState states[] = {
-      {.mode = 4},           {.bpm = 19.9},
-      {.bpm = 400.1},        {.beats_per_bar = 0},
-      {.beats_per_bar = 33}, {.beats_per_bar = 3.5},
-      {.subdivision = 5},    {.swing_percent = 49},
-      {.swing_percent = 76}, {.sound = 5},
-      {.step = 0},           {.step = 50.1},
-      {.bars_per_step = 65}, {.pulse_count_a = 0},
-      {.pulse_count_b = 17}, {.amount_percent = 16},
+      {.run_id = -1},        {.mode = -1},           {.mode = 4},
+      {.bpm = 19.9},         {.bpm = 400.1},         {.beats_per_bar = 0},
+      {.beats_per_bar = 33}, {.beats_per_bar = 3.5}, {.subdivision = 5},
+      {.swing_percent = 49}, {.swing_percent = 76},  {.sound = 5},
+      {.step = 0},           {.step = 50.1},         {.bars_per_step = 65},
+      {.pulse_count_a = 0},  {.pulse_count_b = 17},  {.amount_percent = 16},
       {.speed = 3},          {.accents = {3}},
   };
   for (const WireState& state : states) {

@@ -32,12 +32,18 @@ void SimulatedHost::AdvanceTo(int time_ms) {
 
 void SimulatedHost::RunPoll() {
   ++poll_count;
+  if (is_output_open() && rendered_ms_ >= output_lifetime_ms) {
+    tw_send_signal(engine(), TW_SIGNAL_OUTPUT_DISCONNECTED);
+  }
   while (const TWOutputCommand command =
              tw_take_output_command(engine(), now_ms_)) {
     ExecuteCommand(command);
   }
-  const int heard_frame = (now_ms_ - opened_ms_ - latency_ms) * frames_per_ms_;
-  for (const WireEvent& event : ReadDueEvents(engine(), heard_frame, now_ms_)) {
+  if (is_output_open()) {
+    const int heard_frame = (rendered_ms_ - latency_ms) * frames_per_ms_;
+    tw_report_timestamp(engine(), heard_frame, now_ms_, true);
+  }
+  for (const WireEvent& event : ReadDueEvents(engine())) {
     events.push_back(event);
   }
   const double delay_ms = tw_get_poll_delay_ms(engine());
@@ -56,13 +62,14 @@ void SimulatedHost::ExecuteCommand(TWOutputCommand command) {
   }
   REQUIRE(tw_prepare_output(engine(), next_sample_rate_khz * 1000) == TW_OK);
   frames_per_ms_ = next_sample_rate_khz;
-  opened_ms_ = now_ms_;
+  rendered_ms_ = 0;
   is_stalled = opens_stalled;
 }
 
 void SimulatedHost::RenderMillisecond() {
   std::vector<float> samples(frames_per_ms_, NAN);
   tw_render(engine(), samples.data(), frames_per_ms_);
+  ++rendered_ms_;
   float block_peak = 0;
   for (const float sample : samples) {
     block_peak =

@@ -1,6 +1,7 @@
 #ifndef SIMULATED_HOST_H
 #define SIMULATED_HOST_H
 
+#include <climits>
 #include <memory>
 #include <vector>
 
@@ -22,7 +23,7 @@ struct TimedCommand {
 
 using Commands = std::vector<TimedCommand>;
 
-// A phone shell on a manual clock. It polls only when tw_engine.h requires it.
+// A phone host on a manual clock. It polls only when tw_engine.h requires it.
 class SimulatedHost {
  public:
   void StartRun(const WireState& state = {});
@@ -39,6 +40,8 @@ class SimulatedHost {
   int next_sample_rate_khz = 48;
   int latency_ms = 0;
   int failing_open_count = 0;
+  // Each output disconnects after rendering this much.
+  int output_lifetime_ms = INT_MAX;
   bool is_stalled = false;
   bool opens_stalled = false;
 
@@ -56,7 +59,7 @@ class SimulatedHost {
 
   EnginePointer engine_ = CreateEngine();
   int now_ms_ = 0;
-  int opened_ms_ = 0;
+  int rendered_ms_ = 0;
   int frames_per_ms_ = 0;
   double next_poll_ms_ = -1;
   bool is_sounding_ = false;

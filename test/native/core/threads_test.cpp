@@ -8,9 +8,6 @@
 
 namespace {
 
-// Every rendered tick is due at once.
-constexpr double kDistantFrame = 1e15;
-
 // An engine whose audio thread renders as fast as it can.
 class RacingEngine {
  public:
@@ -44,7 +41,7 @@ class RacingEngine {
 
   std::vector<WireEvent> RunPoll() {
     tw_take_output_command(engine_.get(), 0);
-    return ReadDueEvents(engine_.get(), kDistantFrame, 0);
+    return ReadAllEvents(engine_.get());
   }
 
   // Returns the last of the next beat_count beats.
@@ -71,6 +68,7 @@ TEST_CASE_FIXTURE(RacingEngine, "a flood of updates never loses the last one") {
     for (int update_index = 0; update_index < 2000; ++update_index) {
       WireState state = DrawState(random, 1);
       state.stops_at_end = 0;
+      state.has_anchor = 0;
       UpdateRun(state);
       RunPoll();
     }

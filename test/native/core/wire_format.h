@@ -20,7 +20,10 @@ inline constexpr double kFailedEvent = 4;
 
 struct WireState {
   double run_id = 1, revision = 0, load_count = 0, drift_seed = 0;
+  double has_anchor = 0, anchor_beat_index = 0, anchor_uptime_ms = 0;
+  double nudge_count = 0;
   double mode = 0, bpm = 120, has_decimal_bpm = 1, has_count_in = 0;
+  double mixes_with_others = 0;
   double beats_per_bar = 4, subdivision = 0, swing_percent = 66, sound = 0;
   double start_bpm = 400, end_bpm = 400, step = 5, bars_per_step = 1,
          stops_at_end = 1;
@@ -41,18 +44,22 @@ inline auto EncodeState(const WireState& state) {
   return std::bit_cast<std::array<double, kWireStateLength>>(state);
 }
 
-inline std::vector<WireEvent> ReadDueEvents(TWEngine* engine,
-                                            double heard_frame,
-                                            double uptime_ms) {
+inline std::vector<WireEvent> ReadDueEvents(TWEngine* engine) {
   std::vector<WireEvent> events;
   double values[TW_EVENT_BUFFER_LENGTH];
-  while (const int count = tw_read_events(engine, heard_frame, uptime_ms,
-                                          values, TW_EVENT_BUFFER_LENGTH)) {
+  while (const int count =
+             tw_read_events(engine, values, TW_EVENT_BUFFER_LENGTH)) {
     const size_t first_index = events.size();
     events.resize(first_index + count * sizeof(double) / sizeof(WireEvent));
     std::memcpy(&events[first_index], values, count * sizeof(double));
   }
   return events;
+}
+
+// Treats every rendered tick as heard.
+inline std::vector<WireEvent> ReadAllEvents(TWEngine* engine) {
+  tw_report_timestamp(engine, 1e15, 0, true);
+  return ReadDueEvents(engine);
 }
 
 #endif  // WIRE_FORMAT_H

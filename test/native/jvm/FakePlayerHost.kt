@@ -5,10 +5,17 @@ import java.io.IOException
 /** Records what the player holds, on a manual clock. */
 internal class FakePlayerHost : PlayerHost {
     override var uptimeMs = 0.0
+    override var audioMode = AudioMode.NORMAL
+    override val isMusicActive: Boolean get() = mediaStreamCount > 0
+    override val mediaStreamCount: Int get() = otherStreamCount + outputs.count(FakeOutput::isOpen)
 
     var canOpenOutput = true
     var canBeginSession = true
     var isSessionActive = false
+    var hasAudioFocus = false
+    var otherStreamCount = 0
+    var burstFrames = 96
+    val loggedCauses = mutableListOf<String?>()
     val keepAwakeCalls = mutableListOf<Boolean>()
     val eventValues = mutableListOf<Double>()
     val outputs = mutableListOf<FakeOutput>()
@@ -26,16 +33,18 @@ internal class FakePlayerHost : PlayerHost {
     override fun openOutput(engine: Engine): AudioOutput {
         check(outputs.none(FakeOutput::isOpen)) { "Another output is still open" }
         if (!canOpenOutput) throw IOException("no device")
-        return FakeOutput(engine).also(outputs::add)
+        return FakeOutput(engine, burstFrames).also(outputs::add)
     }
 
-    override fun beginSession() {
+    override fun beginSession(isMixing: Boolean) {
+        hasAudioFocus = !isMixing
         // A failed beginSession can leave the session partly acquired.
         isSessionActive = true
         check(canBeginSession) { "session refused" }
     }
 
     override fun endSession() {
+        hasAudioFocus = false
         isSessionActive = false
     }
 
@@ -45,6 +54,10 @@ internal class FakePlayerHost : PlayerHost {
 
     override fun emitEvents(values: DoubleArray) {
         eventValues.addAll(values.asList())
+    }
+
+    override fun logError(message: String, cause: Throwable) {
+        loggedCauses.add(cause.message)
     }
 
     override fun schedulePoll(poll: Runnable, delayMs: Double) {

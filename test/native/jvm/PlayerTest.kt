@@ -5,6 +5,8 @@ import kotlin.system.exitProcess
 
 private annotation class Test
 
+private const val HEARD_UPTIME_INDEX = 4
+
 private val NO_RESOURCES = emptyList<String>()
 
 internal class PlayerTest(private val state: DoubleArray) {
@@ -144,6 +146,105 @@ internal class PlayerTest(private val state: DoubleArray) {
         player.sendSignal(Signal.STOP)
         player.destroy()
         assertEquals(NO_RESOURCES, host.heldResources)
+    }
+
+    @Test
+    fun `a start with no other audio takes audio focus`() {
+        player.start(state)
+        assertEquals(true, host.hasAudioFocus)
+    }
+
+    @Test
+    fun `a start beside another app takes no audio focus`() {
+        startBesideMusic()
+        assertEquals(false, host.hasAudioFocus)
+    }
+
+    @Test
+    fun `the idle output does not count as another app`() {
+        player.start(state)
+        player.sendSignal(Signal.STOP)
+        player.start(state)
+        assertEquals(true, host.hasAudioFocus)
+    }
+
+    @Test
+    fun `music that began beside the idle output keeps its audio focus`() {
+        player.start(state)
+        player.sendSignal(Signal.STOP)
+        startBesideMusic()
+        assertEquals(false, host.hasAudioFocus)
+    }
+
+    @Test
+    fun `a ringing, answered or VoIP call ends a mixing run`() {
+        for (mode in listOf(AudioMode.RINGTONE, AudioMode.IN_CALL, AudioMode.OTHER)) {
+            startBesideMusic()
+            host.audioMode = mode
+            host.advanceClock(100)
+            host.audioMode = AudioMode.NORMAL
+            host.advanceClock(1000)
+            assertEquals(NO_RESOURCES, host.heldResources)
+        }
+    }
+
+    @Test
+    fun `start is rejected during a phone call`() {
+        for (mode in listOf(AudioMode.RINGTONE, AudioMode.IN_CALL)) {
+            host.audioMode = mode
+            assertFails("$mode") { startBesideMusic() }
+        }
+    }
+
+    @Test
+    fun `a mode that a VoIP app left set does not prevent playback`() {
+        host.audioMode = AudioMode.OTHER
+        player.start(state)
+        host.advanceClock(1000)
+        assertEquals(true, player.isPlaying)
+    }
+
+    @Test
+    fun `the buffer starts at four bursts or 20 ms, whichever is more`() {
+        for (burstFrames in listOf(96, 960)) {
+            host.burstFrames = burstFrames
+            player.start(state)
+            player.sendSignal(Signal.INTERRUPTED)
+        }
+        assertEquals(listOf(960, 3840), host.outputs.map(FakeOutput::bufferFrames))
+    }
+
+    @Test
+    fun `an underrun adds one burst to the buffer`() {
+        player.start(state)
+        host.outputs.single().underrunCount = 1
+        host.advanceClock(1000)
+        assertEquals(960 + 96, host.outputs.single().bufferFrames)
+    }
+
+    @Test
+    fun `the beat after an underrun is heard at its original time`() {
+        player.start(state)
+        host.advanceClock(300)
+        host.eventValues.clear()
+        host.uptimeMs += 40
+        host.outputs.single().underrunCount = 1
+        host.advanceClock(400)
+        assertEquals(600.0, host.eventValues[HEARD_UPTIME_INDEX])
+    }
+
+    @Test
+    fun `a failed reopen logs its cause`() {
+        player.start(state)
+        host.canOpenOutput = false
+        host.outputs.single().isDisconnected = true
+        host.advanceClock(100)
+        assertEquals(listOf<String?>("no device"), host.loggedCauses)
+    }
+
+    private fun startBesideMusic() {
+        host.otherStreamCount = 1
+        player.start(state)
     }
 
     private fun startWithKeepAwake() {

@@ -22,7 +22,13 @@ type Command =
   | ["advance", number];
 
 function encodeFields(fields: object, header: object = {}) {
-  const defaultHeader = { runId: 1, revision: 0, loadCount: 0, driftSeed: 7 };
+  const defaultHeader = {
+    runId: 1,
+    revision: 0,
+    loadCount: 0,
+    driftSeed: 7,
+    nudgeCount: 0,
+  };
   return encodeState(parsePlaybackState(fields), {
     ...defaultHeader,
     ...header,
