@@ -3,7 +3,7 @@ import type {
   EngineEvent,
 } from "../../src/core/services/ClickEngine";
 import { parseScenario } from "../render/parseScenario";
-import { renderScenario } from "../render/renderScenario";
+import { countFrames, renderScenario } from "../render/renderScenario";
 
 export interface Rendering {
   sampleRate: number;
@@ -15,13 +15,13 @@ export interface Rendering {
 /** Renders a scenario, in the format of `npm run render`, into memory. */
 export async function renderAudio(input: object): Promise<Rendering> {
   const scenario = parseScenario({ blockFrames: 4096, driftSeed: 1, ...input });
-  const { seconds, sampleRate } = scenario;
-  const samples = new Float32Array(Math.round(seconds * sampleRate));
+  const { sampleRate } = scenario;
+  const samples = new Float32Array(countFrames(scenario));
   const events: EngineEvent[] = [];
-  await renderScenario(scenario, {
-    onBlock: (block, startFrame) => samples.set(block, startFrame),
-    onEvent: (event) => events.push(event),
-  });
+  for await (const chunk of renderScenario(scenario)) {
+    samples.set(chunk.samples, chunk.startFrame);
+    events.push(...chunk.events);
+  }
   const beats = events.filter((event) => event.type === "beat");
   return { sampleRate, samples, events, beats };
 }

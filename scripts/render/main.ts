@@ -1,10 +1,11 @@
-import { readFileSync } from "node:fs";
+import { readFileSync, statSync } from "node:fs";
 import path from "node:path";
+import { pipeline } from "node:stream/promises";
 
 import type { EngineEvent } from "../../src/core/services/ClickEngine";
-import { parseScenario } from "./parseScenario";
-import { renderScenario } from "./renderScenario";
-import { WavWriter } from "./WavWriter";
+import { parseScenario, type Scenario } from "./parseScenario";
+import { countFrames, renderScenario } from "./renderScenario";
+import { writeWav } from "./writeWav";
 
 /** npm runs scripts in the package root, and keeps the caller's directory in INIT_CWD. */
 function resolveArgument(argument: string): string {
@@ -24,12 +25,33 @@ function readJson(filePath: string): unknown {
   }
 }
 
-function printEvent(event: EngineEvent): void {
-  console.log(
-    JSON.stringify(event, (key, value: unknown) =>
-      value === null || key === "ageMs" ? undefined : value,
-    ),
+/** Also true for two links to one file. */
+function isSameFile(existingPath: string, otherPath: string): boolean {
+  const existing = statSync(existingPath, { bigint: true });
+  const other = statSync(otherPath, { bigint: true, throwIfNoEntry: false });
+  return existing.dev === other?.dev && existing.ino === other.ino;
+}
+
+function formatEvent(event: EngineEvent): string {
+  const json = JSON.stringify(event, (key, value: unknown) =>
+    value === null || key === "ageMs" ? undefined : value,
   );
+  return `${json}\n`;
+}
+
+async function printEvents(scenario: Scenario): Promise<void> {
+  async function* formatChunks() {
+    for await (const { events } of renderScenario(scenario)) {
+      yield events.map(formatEvent).join("");
+    }
+  }
+
+  try {
+    await pipeline(formatChunks, process.stdout);
+  } catch (error) {
+    // A reader such as `head` closes the pipe once it has enough.
+    if ((error as NodeJS.ErrnoException).code !== "EPIPE") throw error;
+  }
 }
 
 async function renderFile([
@@ -40,21 +62,21 @@ async function renderFile([
   if (!scenarioPath || !wavPath || extra.length > 0) {
     throw new Error("usage: npm run -s render -- scenario.json out.wav");
   }
-  const scenario = parseScenario(readJson(resolveArgument(scenarioPath)));
-  const { seconds, sampleRate } = scenario;
-  const writer = new WavWriter(
-    resolveArgument(wavPath),
-    sampleRate,
-    Math.round(seconds * sampleRate),
+  const scenario = parseScenario(readJson(scenarioPath));
+  if (isSameFile(scenarioPath, wavPath)) {
+    throw new Error(`the output ${wavPath} is the scenario file`);
+  }
+  // Two passes, so that the WAV does not depend on the reader of the events.
+  await writeWav(
+    wavPath,
+    scenario.sampleRate,
+    countFrames(scenario),
+    renderScenario(scenario),
   );
-  await renderScenario(scenario, {
-    onBlock: (block) => writer.appendBlock(block),
-    onEvent: printEvent,
-  });
-  writer.close();
+  await printEvents(scenario);
 }
 
-renderFile(process.argv.slice(2)).catch((error: Error) => {
+renderFile(process.argv.slice(2).map(resolveArgument)).catch((error: Error) => {
   console.error(`render: ${error.message.replace(/\s+/g, " ")}`);
   process.exitCode = 1;
 });

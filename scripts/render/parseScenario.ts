@@ -1,3 +1,5 @@
+import { randomInt } from "node:crypto";
+
 import * as v from "valibot";
 
 import { MAX_BLOCK_FRAMES } from "../../dev/engine/WasmCore";
@@ -26,6 +28,7 @@ const ScenarioSchema = v.pipe(
     blockFrames: v.optional(createIntegerSchema(BLOCK_FRAMES_RANGE), 128),
     driftSeed: v.optional(
       createIntegerSchema({ min: 0, max: MAX_HEADER_VALUE }),
+      () => randomInt(MAX_HEADER_VALUE),
     ),
     state: v.optional(JsonObjectSchema, {}),
     updates: v.optional(v.array(UpdateSchema), []),
