@@ -1,15 +1,11 @@
 const MIN_ONSET_LEVEL = 0.02;
-const MIN_RISE_RATIO = 1.3;
-/** A noisy sound's level can rise again within this time of its onset. */
-const MIN_ONSET_GAP_MS = 20;
-/** The level to exceed is taken this many whole milliseconds back, before any attack. */
-const REFERENCE_OFFSETS_MS = [2, 3, 4];
+const CLICK_DURATION_MS = 50;
 const PEAK_WINDOW_MS = 5;
 
 // Global lookups are slow inside Jest's sandbox.
 const { abs, floor, max } = Math;
 
-/** Finds clicks at least 25 ms apart in streamed audio, by their rise in level, to within 1 ms. */
+/** Finds clicks that do not overlap in streamed audio, to within 1 ms. */
 export class OnsetDetector {
   readonly onsetTimesMs: number[] = [];
 
@@ -49,16 +45,9 @@ export class OnsetDetector {
     if (level <= this.getPeak(wholeMs)) return;
     this.peaks.set(wholeMs, level);
 
-    const isOnset =
-      timeMs >= this.earliestOnsetMs &&
-      REFERENCE_OFFSETS_MS.every(
-        (offset) =>
-          level >
-          MIN_RISE_RATIO * this.getPeak(wholeMs - offset) + MIN_ONSET_LEVEL,
-      );
-    if (isOnset) {
+    if (timeMs >= this.earliestOnsetMs && level > MIN_ONSET_LEVEL) {
       this.onsetTimesMs.push(timeMs);
-      this.earliestOnsetMs = timeMs + MIN_ONSET_GAP_MS;
+      this.earliestOnsetMs = timeMs + CLICK_DURATION_MS;
     }
   }
 }

@@ -17,6 +17,13 @@ function describeSource(sound: Sound, level: ClickLevel) {
     strong: { state: meter, tMs: 100, voiceCount: 1 },
     subdivision: { state: meter, tMs: 350, voiceCount: 1 },
     normal: { state: meter, tMs: 600, voiceCount: 1 },
+    insideGroup: { state: { sound, grouping: [2] }, tMs: 600, voiceCount: 1 },
+    countIn: { state: { sound, countIn: true }, tMs: 600, voiceCount: 1 },
+    polyCountIn: {
+      state: { ...unison, countIn: true },
+      tMs: 600,
+      voiceCount: 1,
+    },
     polyStrong: { state: unison, tMs: 100, voiceCount: 2 },
     polyNormal: { state: unison, tMs: 600, voiceCount: 2 },
   }[level];

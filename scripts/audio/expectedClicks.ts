@@ -11,7 +11,14 @@ import type { Sound } from "../../src/models/Sound";
 const LEAD_IN_MS = 100;
 
 export type ClickLevel =
-  "strong" | "normal" | "subdivision" | "polyStrong" | "polyNormal";
+  | "strong"
+  | "normal"
+  | "insideGroup"
+  | "subdivision"
+  | "countIn"
+  | "polyCountIn"
+  | "polyStrong"
+  | "polyNormal";
 
 export interface ExpectedClick extends Pick<
   BeatEvent,
@@ -65,14 +72,21 @@ function computeMeterBar(
   }[state.subdivision];
 
   const clicks: ExpectedClick[] = [];
+  const isInsideGroup = state.grouping?.flatMap((length) =>
+    Array.from({ length }, (_, index) => index > 0),
+  );
+  const cellsPerBeat = state.tempoUnit === "dotted" ? 3 : 1;
   let beatMs = startMs;
   for (const [index, accent] of state.accents.entries()) {
     const beat = index + 1;
     const bpm = getBpm(beat);
+    const cellMs = 60_000 / bpm / cellsPerBeat;
+    const normalLevel = isInsideGroup?.[index] ? "insideGroup" : "normal";
+    const cellLevel = accent === "strong" ? accent : normalLevel;
     for (const [sub, fraction] of fractions.entries()) {
-      const tMs = beatMs + (fraction * 60_000) / bpm;
+      const tMs = beatMs + fraction * cellMs;
       const level =
-        accent === "silent" ? null : sub > 0 ? "subdivision" : accent;
+        accent === "silent" ? null : sub > 0 ? "subdivision" : cellLevel;
       clicks.push({
         bar,
         beat,
@@ -85,7 +99,7 @@ function computeMeterBar(
         level,
       });
     }
-    beatMs += 60_000 / bpm;
+    beatMs += cellMs;
   }
   return { clicks, endMs: beatMs };
 }

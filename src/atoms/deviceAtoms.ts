@@ -29,8 +29,7 @@ const MAX_PULSE_AGE_MS = 60;
 export const pulseOnBeatAtom = atom(null, (_get, set, event: EngineEvent) => {
   if (
     event.type === "beat" &&
-    event.voice === "a" &&
-    event.sub === 0 &&
+    event.startsBeat &&
     event.ageMs <= MAX_PULSE_AGE_MS
   ) {
     set(pulseAtom, event.accent);

@@ -13,7 +13,8 @@ function selectField<Key extends keyof EngineState>(key: Key) {
 
 export const modeAtom = selectField("mode");
 export const meterNumAtom = selectField("meterNum");
-const meterDenAtom = selectField("meterDen");
+export const meterDenAtom = selectField("meterDen");
+const tempoUnitAtom = selectField("tempoUnit");
 export const groupingAtom = selectField("grouping");
 export const accentsAtom = selectField("accents");
 export const subdivisionAtom = selectField("subdivision");
@@ -34,6 +35,7 @@ export const meterAtom = atom((get): Meter => ({
   meterNum: get(meterNumAtom),
   meterDen: get(meterDenAtom),
   grouping: get(groupingAtom),
+  tempoUnit: get(tempoUnitAtom),
 }));
 
 export const editSetupAtom = atom(

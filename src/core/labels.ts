@@ -1,6 +1,5 @@
 import type { DriftSpeed } from "../models/Drift";
 import type { Mode } from "../models/EngineState";
-import type { NoteValue } from "../models/Meter";
 import type { Sound } from "../models/Sound";
 
 export const MODE_LABELS: Record<Mode, string> = {
@@ -24,12 +23,9 @@ export const DRIFT_SPEED_LABELS: Record<DriftSpeed, string> = {
   fast: "Fast",
 };
 
-export const NOTE_VALUE_LABELS: Record<NoteValue, string> = {
-  2: "halves",
-  4: "quarters",
-  8: "eighths",
-  16: "sixteenths",
-};
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
 
 export function formatCount(count: number, noun: string): string {
   return count === 1 ? `1 ${noun}` : `${count} ${noun}s`;

@@ -5,10 +5,13 @@ import { JsonObjectSchema } from "./JsonObject";
 import { BEATS_PER_BAR_RANGE, BPM_RANGE } from "./limits";
 import {
   ACCENTS,
+  createCompoundGrouping,
+  isCompound,
   NOTE_VALUES,
   resizeAccents,
   SUBDIVISIONS,
   sumGroups,
+  TEMPO_UNITS,
 } from "./Meter";
 import { createIntegerSchema, createTenthsSchema } from "./numberSchemas";
 import { DEFAULT_POLY, PolySchema } from "./Poly";
@@ -23,6 +26,7 @@ const CompleteStateSchema = v.object({
   meterNum: createIntegerSchema(BEATS_PER_BAR_RANGE),
   meterDen: v.picklist(NOTE_VALUES),
   grouping: v.nullable(v.array(createIntegerSchema(BEATS_PER_BAR_RANGE))),
+  tempoUnit: v.picklist(TEMPO_UNITS),
   subdivision: v.picklist(SUBDIVISIONS),
   accents: v.array(v.picklist(ACCENTS)),
   sound: v.picklist(SOUNDS),
@@ -50,6 +54,7 @@ export const DEFAULT_ENGINE_STATE: EngineState = {
   meterNum: 4,
   meterDen: 4,
   grouping: null,
+  tempoUnit: "cell",
   subdivision: "quarter",
   accents: resizeAccents([], 4),
   sound: "click",
@@ -89,10 +94,16 @@ function inferMeterNum({ meterNum, accents, grouping }: PartialState): number {
 function fillDefaults(partial: PartialState): EngineState {
   const { bpm = DEFAULT_ENGINE_STATE.bpm, trainer, poly, drift } = partial;
   const meterNum = inferMeterNum(partial);
+  const {
+    tempoUnit = DEFAULT_ENGINE_STATE.tempoUnit,
+    grouping = tempoUnit === "dotted" ? createCompoundGrouping(meterNum) : null,
+  } = partial;
   const state: EngineState = {
     ...DEFAULT_ENGINE_STATE,
     ...partial,
     meterNum,
+    grouping,
+    tempoUnit: isCompound(grouping) ? tempoUnit : "cell",
     accents: partial.accents ?? resizeAccents([], meterNum),
     trainer: trainer
       ? { ...createDefaultTrainer(trainer.startBpm ?? bpm), ...trainer }

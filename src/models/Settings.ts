@@ -1,7 +1,7 @@
 import * as v from "valibot";
 
 import { DEFAULT_ENGINE_STATE, EngineStateSchema } from "./EngineState";
-import { SWING_PERCENT_RANGE } from "./limits";
+import { SWING_PERCENT_RANGE, VOLUME_PERCENT_RANGE } from "./limits";
 import { createIntegerSchema } from "./numberSchemas";
 
 export const THEMES = ["light", "dark", "system"] as const;
@@ -11,6 +11,7 @@ export const AudibleSettingsSchema = v.object({
   decimalBpm: v.optional(v.boolean(), false),
   swingPercent: v.optional(createIntegerSchema(SWING_PERCENT_RANGE), 66),
   countIn: v.optional(v.boolean(), false),
+  volumePercent: v.optional(createIntegerSchema(VOLUME_PERCENT_RANGE), 100),
   mixWithOthers: v.optional(v.boolean(), false),
 });
 

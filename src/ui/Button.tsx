@@ -32,7 +32,7 @@ export function Button({
       {...props}
       style={[styles.button, { backgroundColor: colors[container] }, style]}
     >
-      {icon && <Icon name={icon} color={content} />}
+      {icon && <Icon source={icon} color={content} />}
       <Text variant="button" color={content} centered>
         {label}
       </Text>

@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 
-import { Icon, type IconName } from "./Icon";
+import { Icon, type IconSource } from "./Icon";
 import { radius, sizes, spacing } from "./spacing";
 import { Text } from "./Text";
 import { useTheme } from "./ThemeProvider";
@@ -8,7 +8,7 @@ import { Touchable, type TouchableProps } from "./Touchable";
 
 interface ChipProps extends TouchableProps {
   label: string;
-  icon?: IconName;
+  icon?: IconSource;
   isSelected?: boolean;
 }
 
@@ -25,7 +25,7 @@ export function Chip({
     : { borderColor: colors.outlineVariant };
   return (
     <Touchable {...props} style={[styles.chip, colorStyle, style]}>
-      {icon && <Icon name={icon} color="primary" size={sizes.smallIcon} />}
+      {icon && <Icon source={icon} color="primary" size={sizes.smallIcon} />}
       <Text
         variant="label"
         color={isSelected ? "onPrimaryContainer" : "onSurface"}

@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { Chip } from "./Chip";
 import { ChipGrid } from "./ChipGrid";
-import { Icon, type IconName } from "./Icon";
+import { Icon, type IconSource } from "./Icon";
 import { ListButton } from "./ListButton";
 import { Sheet } from "./Sheet";
 
@@ -11,13 +11,13 @@ export interface Choice<Value> {
   value: Value;
   title: string;
   caption?: string;
-  icon?: IconName;
+  icon?: IconSource;
 }
 
 interface ChoiceChipProps<Value> {
   /** Names the choice, in the sheet's heading and to screen readers. */
   title: string;
-  icon: IconName;
+  icon: IconSource;
   /** The chip's text. It defaults to the selected choice's title. */
   label?: string;
   choices: readonly Choice<Value>[];
@@ -71,7 +71,7 @@ export function ChoiceChip<Value extends string | number>({
                 aria-checked={value === selectedValue}
                 trailing={
                   value === selectedValue && (
-                    <Icon name="check" color="primary" />
+                    <Icon source="check" color="primary" />
                   )
                 }
                 onPress={() => selectValue(value)}

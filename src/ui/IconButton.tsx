@@ -12,7 +12,7 @@ interface IconButtonProps extends TouchableProps {
 export function IconButton({ icon, label, style, ...props }: IconButtonProps) {
   return (
     <Touchable aria-label={label} {...props} style={[styles.button, style]}>
-      <Icon name={icon} />
+      <Icon source={icon} />
     </Touchable>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { Icon, type IconName } from "./Icon";
+import { Icon, type IconSource } from "./Icon";
 import { sizes, spacing } from "./spacing";
 import { Text } from "./Text";
 
@@ -11,7 +11,7 @@ const MIN_TEXT_WIDTH = 80;
 export interface ListRowProps {
   title: string;
   caption?: string;
-  icon?: IconName;
+  icon?: IconSource;
   trailing?: ReactNode;
 }
 
@@ -19,7 +19,7 @@ export function ListRow({ title, caption, icon, trailing }: ListRowProps) {
   const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.row}>
-      {icon && <Icon name={icon} />}
+      {icon && <Icon source={icon} />}
       <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
         <Text>{title}</Text>
         {caption !== undefined && (

@@ -74,3 +74,31 @@ test("a start that the host refuses leaves no run behind", async () => {
   expect(events).toEqual([]);
   expect(await engine.getStatus()).toEqual({ isPlaying: false });
 });
+
+test("a meter that is put back is no longer pending", async () => {
+  const { engine, events } = await playFirstBeat();
+  await engine.update({ ...STATE, meterDen: 8 });
+  await engine.update(STATE);
+  expect(events).toEqual([
+    { type: "changeDeferred", change: "barShape" },
+    { type: "changeApplied" },
+  ]);
+});
+
+test("a meter that is put back after its bar was rendered is pending again", async () => {
+  const { host, engine, events } = await playFirstBeat();
+  await engine.update({ ...STATE, meterDen: 8 });
+  host.advanceTo(700);
+  await engine.update(STATE);
+  host.deliverEvents();
+  expect(events.slice(-2)).toMatchObject([
+    { type: "changeDeferred" },
+    { type: "beat", bar: 2 },
+  ]);
+});
+
+test("a change of mode is reported as a load", async () => {
+  const { engine, events } = await playFirstBeat();
+  await engine.update({ ...STATE, mode: "drift" });
+  expect(events).toEqual([{ type: "changeDeferred", change: "load" }]);
+});

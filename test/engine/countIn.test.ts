@@ -13,7 +13,7 @@ test("the count-in is bar 0, with every beat audible and no subdivisions", async
   expect(rendering.beats.map(({ bar }) => bar)).toEqual([0, 0, 1, 1, 1, 1]);
   await expectAudio(rendering, [
     { tMs: 100, sound: "click", level: "strong" },
-    { tMs: 600, sound: "click", level: "normal" },
+    { tMs: 600, sound: "click", level: "countIn" },
     { tMs: 1100, sound: "click", level: "strong" },
     { tMs: 1350, sound: "click", level: "subdivision" },
   ]);
@@ -26,9 +26,9 @@ test("in Polyrhythm it is one cycle of voice A", async () => {
   });
   await expectAudio(rendering, [
     { tMs: 100, sound: "wood", level: "polyStrong" },
-    { tMs: 600, sound: "wood", level: "polyNormal" },
+    { tMs: 600, sound: "wood", level: "polyCountIn" },
     { tMs: 1100, sound: "wood", level: "polyStrong" },
-    { tMs: 1100, sound: "rim", level: "polyStrong" },
+    { tMs: 1100, sound: "rim", level: "polyStrong", voice: "b" },
   ]);
 });
 

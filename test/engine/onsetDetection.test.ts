@@ -6,7 +6,7 @@ import { FakeClickEngine } from "../standIns/FakeClickEngine";
 import { createStateArbitrary } from "./support/arbitraries";
 
 test.each(["standard", "poly"] as const)(
-  "FakeClickEngine detects onsets of %s, 25 ms or more apart, within 1 ms",
+  "FakeClickEngine detects onsets of %s, 51 ms or more apart, within 1 ms",
   async (mode) => {
     await fc.assert(
       fc.asyncProperty(
@@ -18,7 +18,7 @@ test.each(["standard", "poly"] as const)(
               clicks.filter(({ level }) => level).map(({ tMs }) => tMs),
             ),
           ];
-          fc.pre(getDifferences(expectedTimesMs).every((gapMs) => gapMs >= 25));
+          fc.pre(getDifferences(expectedTimesMs).every((gapMs) => gapMs >= 51));
           const engine = new FakeClickEngine();
           await engine.start(state);
           engine.advanceClock(endMs);

@@ -12,15 +12,27 @@ import path from "node:path";
 import { renderAudio } from "../../scripts/audio/renderAudio";
 import { parseScenario } from "../../scripts/render/parseScenario";
 
-function runCommand(scenarioText: string) {
+/** `script` is a Bash script in which `render`, `$scenario` and `$wav` are defined. */
+function runCommand(
+  scenarioText: string,
+  script = 'render "$scenario" "$wav"',
+) {
   const directory = mkdtempSync(path.join(tmpdir(), "tactwell-render-"));
   const scenarioPath = path.join(directory, "scenario.json");
   const wavPath = path.join(directory, "out.wav");
   writeFileSync(scenarioPath, scenarioText);
   const result = spawnSync(
-    process.execPath,
-    ["--import=tsx", "scripts/render/main.ts", scenarioPath, wavPath],
-    { encoding: "utf8" },
+    "bash",
+    [
+      "-o",
+      "pipefail",
+      "-c",
+      `render() { node --import=tsx scripts/render/main.ts "$@"; }; ${script}`,
+    ],
+    {
+      encoding: "utf8",
+      env: { ...process.env, scenario: scenarioPath, wav: wavPath },
+    },
   );
   const wav = existsSync(wavPath) ? readFileSync(wavPath) : null;
   rmSync(directory, { recursive: true });
@@ -33,9 +45,40 @@ describe("the command", () => {
       '\ufeff{"seconds":0.2,"state":{"bpm":127.3,"decimalBpm":true}}',
     );
     expect(stdout).toBe(
-      '{"type":"beat","bar":1,"beat":1,"sub":0,"accent":"strong","voice":"a","bpm":127.3,"tMs":100}\n',
+      '{"type":"beat","bar":1,"beat":1,"sub":0,"accent":"strong","voice":"a","bpm":127.3,"tMs":100,"startsBeat":true,"remainingBeatCount":4}\n',
     );
     expect(status).toBe(0);
+  });
+
+  test.each([
+    'render "$scenario" "$scenario"',
+    'ln -s "$scenario" "$wav"; render "$scenario" "$wav"',
+  ])("never overwrites its scenario: %s", (script) => {
+    expect(
+      runCommand('{"seconds":1}', `${script}; cat "$scenario"`),
+    ).toMatchObject({
+      stdout: '{"seconds":1}',
+      stderr: expect.stringContaining("is the scenario file"),
+    });
+  });
+
+  test("ends quietly, with the whole WAV, when its reader closes the pipe", () => {
+    const { status, stderr, wav } = runCommand(
+      '{"seconds":600,"sampleRate":8000,"state":{"bpm":400}}',
+      'render "$scenario" "$wav" | head -1',
+    );
+    expect({ status, stderr }).toEqual({ status: 0, stderr: "" });
+    expect(wav!.readUInt32LE(4)).toBe(wav!.length - 8);
+  });
+
+  test("leaves no WAV after a failed write", () => {
+    expect(
+      runCommand('{"seconds":60}', 'ulimit -f 1000; render "$scenario" "$wav"'),
+    ).toMatchObject({
+      status: 1,
+      stderr: expect.stringMatching(/^render: EFBIG.*\n$/),
+      wav: null,
+    });
   });
 
   test("writes a float WAV of the full length, even if the output closes early", async () => {

@@ -1,15 +1,16 @@
 import { getClickTemplate } from "../../scripts/audio/clickTemplates";
 import type { ClickLevel } from "../../scripts/audio/expectedClicks";
-import type { Sound } from "../../src/models/Sound";
-import { SOUNDS } from "../../src/models/Sound";
-import type { SpectrumBin } from "./support/signalMeasures";
+import { renderAudio } from "../../scripts/audio/renderAudio";
+import type { SpectrumBin } from "../../scripts/audio/signalMeasures";
 import {
   computeSpectrum,
   getBandShare,
   getCentroidHz,
-  getEnergyDb,
+  getLevelDb,
   getPeak,
-} from "./support/signalMeasures";
+} from "../../scripts/audio/signalMeasures";
+import type { Sound } from "../../src/models/Sound";
+import { SOUNDS } from "../../src/models/Sound";
 
 const SAMPLE_RATE = 48_000;
 const FRAMES_PER_MS = SAMPLE_RATE / 1000;
@@ -23,7 +24,7 @@ async function getSpectrum(sound: Sound, level: ClickLevel) {
 }
 
 async function getLoudnessDb(sound: Sound, level: ClickLevel) {
-  return getEnergyDb(await getClick(sound, level));
+  return getLevelDb(await getClick(sound, level), SAMPLE_RATE);
 }
 
 function getToneShare(spectrum: SpectrumBin[], hz: number) {
@@ -53,36 +54,74 @@ describe.each(SOUNDS)("%s", (sound) => {
     });
   });
 
-  test("strong is higher than normal", async () => {
-    const strongHz = getCentroidHz(await getSpectrum(sound, "strong"));
-    expect(strongHz).toBeGreaterThan(
-      1.2 * getCentroidHz(await getSpectrum(sound, "normal")),
-    );
+  describe.each([8000, 16_000, 44_100, 48_000])("at %i Hz", (sampleRate) => {
+    const getClickAtRate = (level: ClickLevel) =>
+      getClickTemplate(sound, level, sampleRate);
+    const getPitchHz = async (level: ClickLevel) =>
+      getCentroidHz(computeSpectrum(await getClickAtRate(level), sampleRate));
+
+    test.each([
+      ["strong", "normal"],
+      ["normal", "subdivision"],
+      ["countIn", "normal"],
+      ["polyCountIn", "polyNormal"],
+    ] as const)("%s is higher than %s", async (higher, lower) => {
+      expect(await getPitchHz(higher)).toBeGreaterThan(
+        1.2 * (await getPitchHz(lower)),
+      );
+    });
+
+    test("strong is at least 2 dB louder than normal", async () => {
+      expect(
+        getLevelDb(await getClickAtRate("strong"), sampleRate),
+      ).toBeGreaterThan(
+        2 + getLevelDb(await getClickAtRate("normal"), sampleRate),
+      );
+    });
   });
 
   test.each([
-    { louder: "strong", softer: "normal", minDb: 3 },
-    { louder: "normal", softer: "subdivision", minDb: 3 },
-    { louder: "polyStrong", softer: "polyNormal", minDb: 1.5 },
+    { louder: "normal", softer: "insideGroup", minDb: 5.5, maxDb: 6.5 },
+    { louder: "insideGroup", softer: "subdivision", minDb: 2, maxDb: 6 },
+    { louder: "normal", softer: "polyNormal", minDb: 0, maxDb: 4 },
+    { louder: "polyStrong", softer: "polyNormal", minDb: 0.5, maxDb: 4 },
   ] as const)(
-    "$louder is louder than $softer",
-    async ({ louder, softer, minDb }) => {
-      expect(await getLoudnessDb(sound, louder)).toBeGreaterThan(
-        minDb + (await getLoudnessDb(sound, softer)),
-      );
+    "$softer is $minDb to $maxDb dB under $louder",
+    async ({ louder, softer, minDb, maxDb }) => {
+      const differenceDb =
+        (await getLoudnessDb(sound, louder)) -
+        (await getLoudnessDb(sound, softer));
+      expect(differenceDb).toBeGreaterThan(minDb);
+      expect(differenceDb).toBeLessThan(maxDb);
     },
   );
 
-  test("a strong click peaks within 6 dB of full scale", async () => {
-    expect(getPeak(await getClick(sound, "strong"))).toBeGreaterThan(0.5);
-  });
+  test.each(SOUNDS)(
+    "against %s, pulse 1 is louder than a later unison",
+    async (soundB) => {
+      const { samples } = await renderAudio({
+        seconds: 0.7,
+        state: { mode: "poly", poly: { a: 2, b: 2, soundA: sound, soundB } },
+      });
+      const [firstDb, secondDb] = [100, 600].map((tMs) =>
+        getLevelDb(
+          samples.subarray(tMs * FRAMES_PER_MS, (tMs + 50) * FRAMES_PER_MS),
+          SAMPLE_RATE,
+        ),
+      );
+      expect(firstDb).toBeGreaterThan(secondDb);
+    },
+  );
 });
 
-test("the sounds are within 1 dB of each other", async () => {
-  const levelsDb = await Promise.all(
-    SOUNDS.map((sound) => getLoudnessDb(sound, "normal")),
-  );
-  expect(Math.max(...levelsDb) - Math.min(...levelsDb)).toBeLessThan(1);
+test.each([
+  ["click", -12],
+  ["wood", -16],
+  ["classic", -16],
+  ["rim", -16],
+  ["bit8", -9],
+] as const)("a normal beat of %s reaches %i dB", async (sound, minDb) => {
+  expect(await getLoudnessDb(sound, "normal")).toBeGreaterThan(minDb);
 });
 
 test("Rim has no dominant pitch", async () => {

@@ -2,8 +2,8 @@ import { OfflineHost } from "../../dev/engine/OfflineHost";
 import { createClickEngine } from "../../modules/click-engine/src/createClickEngine";
 import { parsePlaybackState } from "../../modules/click-engine/src/parsePlaybackState";
 import { getClickTemplate } from "../../scripts/audio/clickTemplates";
+import { getPeak } from "../../scripts/audio/signalMeasures";
 import { expectAudio } from "./support/assertions";
-import { getPeak } from "./support/signalMeasures";
 
 const SAMPLE_RATE = 48_000;
 const STATE = parsePlaybackState({ sound: "wood" });

@@ -60,10 +60,25 @@ test.each([
 test("beats report the bar in the step and the next tempo", async () => {
   const downbeats = getDownbeats(await renderRamp({}));
   expect(downbeats.slice(1, 5).map(({ trainer }) => trainer)).toEqual([
-    { barInStep: 2, nextBpm: 105 },
-    { barInStep: 1, nextBpm: 110 },
-    { barInStep: 2, nextBpm: 110 },
-    { barInStep: 1, nextBpm: null },
+    { stepIndex: 0, barInStep: 2, nextBpm: 105 },
+    { stepIndex: 1, barInStep: 1, nextBpm: 110 },
+    { stepIndex: 1, barInStep: 2, nextBpm: 110 },
+    { stepIndex: 2, barInStep: 1, nextBpm: null },
+  ]);
+});
+
+test("without decimal BPM, the next tempo is the next that differs", async () => {
+  const downbeats = getDownbeats(
+    await renderRamp({ startBpm: 240, endBpm: 241, step: 0.2, barsPerStep: 1 }),
+  );
+  expect(downbeats.map(({ trainer }) => trainer?.nextBpm)).toEqual([
+    241,
+    241,
+    241,
+    null,
+    null,
+    null,
+    null,
   ]);
 });
 
@@ -85,7 +100,10 @@ test("stopped is reported when the end is heard, not when it is rendered", async
   engine.advanceClock(4899);
   expect(await engine.getStatus()).toEqual({ isPlaying: true });
   engine.advanceClock(1);
-  expect(engine.events.at(-1)).toEqual({ type: "stopped" });
+  expect(engine.events.at(-1)).toEqual({
+    type: "stopped",
+    isRampFinished: true,
+  });
 });
 
 test("a load in the last bar replaces the stop", async () => {

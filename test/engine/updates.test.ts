@@ -132,6 +132,7 @@ test.each([
   { load: true },
   { state: { meterNum: 3 } },
   { state: { meterDen: 8 } },
+  { state: { grouping: [2, 2] } },
   { state: { mode: "drift" } },
   { state: { mode: "trainer" } },
 ])(
@@ -153,7 +154,7 @@ test.each([
   { sound: "rim" },
   { subdivision: "swing" },
   { accents: ["silent", "silent", "strong", "strong"] },
-  { grouping: [2, 2] },
+  { volumePercent: 50 },
   { poly: { a: 5 } },
 ])("the edit %j is not deferred", async (state) => {
   const { events } = await renderUpdates([{ atMs: 200, state }]);

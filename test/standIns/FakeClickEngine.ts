@@ -77,7 +77,7 @@ export class FakeClickEngine implements ClickEngine {
     this.host.stallUntil(this.nowMs + durationMs);
   }
 
-  /** Detected in the rendered audio. Pulses under 25 ms apart can merge. */
+  /** Detected in the rendered audio. Clicks that overlap merge. */
   getOnsetTimesMs(): number[] {
     return [...this.detector.onsetTimesMs];
   }

@@ -38,3 +38,13 @@ export function getGroupStartIndexes(
 ): number[] {
   return grouping?.map((_, index) => sumGroups(grouping.slice(0, index))) ?? [];
 }
+
+/** True for a cell that follows the first of its group. */
+export function isInsideGroup(
+  grouping: readonly number[] | null,
+  cellIndex: number,
+): boolean {
+  return (
+    grouping !== null && !getGroupStartIndexes(grouping).includes(cellIndex)
+  );
+}

@@ -2,12 +2,17 @@ import type { EngineState } from "../../models/EngineState";
 import { formatRatio } from "../../models/Poly";
 import { DRIFT_SPEED_LABELS, MODE_LABELS } from "../labels";
 import { formatMeter } from "../meter/meters";
+import { countsQuarters, getTempoUnitName } from "../meter/noteNames";
 import { formatBpm } from "../tempo/bpm";
 import { describeRamp } from "../trainer/ramp";
 
 /** For example "Standard · 127.3 BPM · 4/4". */
 export function describeState(state: EngineState): string {
-  return `${MODE_LABELS[state.mode]} · ${formatBpm(state.bpm)} BPM · ${formatMeter(state)}`;
+  const unit =
+    state.mode === "poly" || countsQuarters(state)
+      ? "BPM"
+      : `BPM (${getTempoUnitName(state)})`;
+  return `${MODE_LABELS[state.mode]} · ${formatBpm(state.bpm)} ${unit} · ${formatMeter(state)}`;
 }
 
 /** Returns null for Standard, which has no setup of its own. */

@@ -7,9 +7,11 @@ import type { AudibleSettings } from "../../models/Settings";
 export type PlaybackState = EngineState & AudibleSettings;
 
 export interface TrainerProgress {
+  /** Counts from 0 at the start tempo. */
+  stepIndex: number;
   /** Counts from 1 to `barsPerStep`. */
   barInStep: number;
-  /** Tempo of the next step, or null once the end tempo is playing. */
+  /** The next tempo that differs, or null once the end tempo is playing. */
   nextBpm: number | null;
 }
 
@@ -18,10 +20,14 @@ export interface BeatEvent {
   type: "beat";
   /** Counts from 1 through the run. The count-in is bar 0. */
   bar: number;
-  /** Counts from 1. In Polyrhythm it is the pulse number within `voice`. */
+  /** The cell's number, from 1. In Polyrhythm it is the pulse number within `voice`. */
   beat: number;
-  /** Subdivision index: 0 is the beat itself. */
+  /** Subdivision index: 0 is the cell itself. */
   sub: number;
+  /** True on the notes that the tempo counts. */
+  startsBeat: boolean;
+  /** How many of those the bar has left, the current one included. */
+  remainingBeatCount: number;
   /** Accent of the beat that the tick belongs to. */
   accent: Accent;
   /** Always "a" outside Polyrhythm. */
@@ -40,15 +46,23 @@ export interface BeatEvent {
 
 /** A run ends with exactly one of these. */
 export type RunEndEvent =
-  { type: "stopped" } | { type: "interrupted" } | { type: "failed" };
+  | { type: "stopped"; isRampFinished?: true }
+  | { type: "interrupted" }
+  | { type: "failed" };
+
+/**
+ * - `load`: the whole state starts on the next bar, and later edits join it.
+ * - `barShape`: the meter or ratio starts on the next bar, the rest on the next beat.
+ */
+export type PendingChange = "load" | "barShape";
 
 export type EngineEvent =
   | BeatEvent
   | RunEndEvent
   | { type: "barComplete"; bar: number; tMs: number }
-  /** Emitted synchronously by `update` when the change waits for the next bar. */
-  | { type: "changeDeferred" }
-  /** Emitted just before the first beat that plays the latest deferred change. */
+  /** Emitted when a change begins to wait for the next bar, or its kind changes. */
+  | { type: "changeDeferred"; change: PendingChange }
+  /** Emitted before the first beat of the pending change, or when it is reverted. */
   | { type: "changeApplied" };
 
 /** The beat at `beatIndex`, counted from 0 at the first beat of bar 1, is heard at `uptimeMs`. */
@@ -60,6 +74,8 @@ export interface BeatAnchor {
 export interface StartOptions {
   /** Starts, with no count-in, on the anchor's next beat that can still be heard. */
   anchor?: BeatAnchor;
+  /** The `stepIndex` at which a Trainer run starts. */
+  firstStepIndex?: number;
 }
 
 export interface UpdateOptions {

@@ -28,6 +28,8 @@ export function createStateArbitrary(
         maxLength: maxBeatCount,
         size: "max",
       }),
+      groupSize: fc.constantFrom(null, 2, 3),
+      tempoUnit: fc.constantFrom("cell", "dotted"),
       subdivision: fc.constantFrom(...SUBDIVISIONS),
       swingPercent: fc.integer({ min: 50, max: 75 }),
       sound,
@@ -49,5 +51,11 @@ export function createStateArbitrary(
         speed: fc.constantFrom(...DRIFT_SPEEDS),
       }),
     })
-    .map((fields) => parsePlaybackState({ ...fields, mode }));
+    .map(({ groupSize, ...fields }) => {
+      const length = fields.accents.length / groupSize;
+      const grouping = Number.isInteger(length)
+        ? Array(length).fill(groupSize)
+        : null;
+      return parsePlaybackState({ ...fields, grouping, mode });
+    });
 }

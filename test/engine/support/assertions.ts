@@ -5,37 +5,77 @@ import {
   KERNEL_RADIUS,
 } from "../../../scripts/audio/interpolation";
 import type { Rendering } from "../../../scripts/audio/renderAudio";
+import { getPeak } from "../../../scripts/audio/signalMeasures";
 import type { BeatEvent } from "../../../src/core/services/ClickEngine";
-import { getPeak } from "./signalMeasures";
 
 /** Moving even the softest, lowest click by 1 µs leaves a larger residual. */
 const MAX_RESIDUAL = 1e-3;
 
+const FADE_MS = 2;
+
+const { cos, PI } = Math;
+
+type AudibleClick = Pick<ExpectedClick, "tMs" | "sound" | "level"> & {
+  voice?: string;
+};
+
+/** The click fades out over the `fadeFrames` before `endFrame`. */
 function subtractClick(
   samples: Float32Array,
   template: Float32Array,
   frame: number,
+  endFrame: number,
+  fadeFrames: number,
 ) {
-  for (let tap = -KERNEL_RADIUS; tap <= KERNEL_RADIUS; tap++) {
-    const start = Math.round(frame) + tap;
-    const weight = getKernelWeight(start - frame);
-    const length = Math.min(template.length, samples.length - start);
-    for (let index = 0; index < length; index++) {
-      samples[start + index] -= weight * template[index];
+  const start = Math.round(frame) - KERNEL_RADIUS;
+  const click = new Float64Array(template.length + 2 * KERNEL_RADIUS);
+  for (let tap = 0; tap <= 2 * KERNEL_RADIUS; tap++) {
+    const weight = getKernelWeight(start + tap - frame);
+    for (let index = 0; index < template.length; index++) {
+      click[tap + index] += weight * template[index];
     }
   }
+  const length = Math.min(
+    click.length,
+    endFrame - start,
+    samples.length - start,
+  );
+  for (let index = 0; index < length; index++) {
+    const progress = (endFrame - start - index) / fadeFrames;
+    const gain = progress < 1 ? (1 - cos(PI * progress)) / 2 : 1;
+    samples[start + index] -= gain * click[index];
+  }
+}
+
+/** A click lasts until the next of its voice, or the next outside Polyrhythm. */
+function findEndMs({ tMs, voice = "a" }: AudibleClick, clicks: AudibleClick[]) {
+  const next = clicks.find(
+    (other) =>
+      other.level &&
+      other.tMs > tMs &&
+      ((other.voice ?? "a") === voice || !other.level.startsWith("poly")),
+  );
+  return next?.tMs ?? Infinity;
 }
 
 /** A missing, doubled, softened or displaced click leaves a residual. */
 export async function expectAudio(
   { samples, sampleRate }: Pick<Rendering, "samples" | "sampleRate">,
-  clicks: Pick<ExpectedClick, "tMs" | "sound" | "level">[],
+  clicks: AudibleClick[],
 ) {
   const residual = samples.slice();
-  for (const { tMs, sound, level } of clicks) {
-    if (!level) continue;
+  const framesPerMs = sampleRate / 1000;
+  for (const click of clicks) {
+    const { tMs, sound, level } = click;
+    if (!level || !(tMs * framesPerMs < samples.length)) continue;
     const template = await getClickTemplate(sound, level, sampleRate);
-    subtractClick(residual, template, (tMs * sampleRate) / 1000);
+    subtractClick(
+      residual,
+      template,
+      tMs * framesPerMs,
+      findEndMs(click, clicks) * framesPerMs,
+      FADE_MS * framesPerMs,
+    );
   }
   expect(getPeak(residual)).toBeLessThan(MAX_RESIDUAL);
   expect(getPeak(samples)).toBeLessThan(1);
@@ -66,5 +106,5 @@ export async function expectClicks(
     Math.abs(tMs - clicks[index].tMs),
   );
   expect(Math.max(...errorsMs)).toBeLessThan(1e-6);
-  await expectAudio(rendering, clicks);
+  await expectAudio(rendering, allClicks);
 }

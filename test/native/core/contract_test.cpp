@@ -35,7 +35,8 @@ struct Contract {
                    {"revision", state.revision},
                    {"loadCount", state.load_count},
                    {"driftSeed", state.drift_seed},
-                   {"nudgeCount", state.nudge_count}};
+                   {"nudgeCount", state.nudge_count},
+                   {"firstStepIndex", state.first_step_index}};
     if (state.has_anchor) {
       header["anchor"] = {{"beatIndex", state.anchor_beat_index},
                           {"uptimeMs", state.anchor_uptime_ms}};
@@ -45,8 +46,11 @@ struct Contract {
 
   json DescribeFields(const State& state) {
     json accents;
+    std::vector<int> grouping;
     for (int index = 0; index < state.beats_per_bar; ++index) {
       accents.push_back(GetName("accent", state.accents[index]));
+      if (!state.is_inside_group[index]) grouping.push_back(0);
+      ++grouping.back();
     }
     return {
         {"mode", GetName("mode", state.mode)},
@@ -56,6 +60,9 @@ struct Contract {
         {"mixWithOthers", state.mixes_with_others},
         {"meterNum", state.beats_per_bar},
         {"subdivision", GetName("subdivision", state.subdivision)},
+        {"grouping", grouping},
+        {"tempoUnit", GetName("tempoUnit", state.tempo_unit)},
+        {"volumePercent", state.volume_percent},
         {"swingPercent", state.swing_percent},
         {"sound", GetName("sound", state.sound)},
         {"trainer",
@@ -104,6 +111,8 @@ TEST_CASE_FIXTURE(Contract, "every enumerator has the contract's code") {
         {"bit8", Sound::kBit8}}},
       {"endBehaviour",
        {{"hold", EndBehaviour::kHold}, {"stop", EndBehaviour::kStop}}},
+      {"tempoUnit",
+       {{"cell", TempoUnit::kCell}, {"dotted", TempoUnit::kDotted}}},
       {"driftSpeed",
        {{"slow", DriftSpeed::kSlow},
         {"med", DriftSpeed::kMedium},
@@ -144,6 +153,9 @@ TEST_CASE_FIXTURE(Contract, "an event's named fields encode to its values") {
   event.tick.sub = fields["sub"];
   event.tick.accent = GetCode("accent", fields["accent"]);
   event.tick.voice = GetCode("voice", fields["voice"]);
+  event.tick.starts_beat = fields["startsBeat"];
+  event.tick.remaining_beat_count = fields["remainingBeatCount"];
+  event.tick.trainer_step_index = fields["trainer"]["stepIndex"];
   event.tick.bpm = fields["bpm"];
   event.tick.trainer_bar_in_step = fields["trainer"]["barInStep"];
   event.tick.trainer_next_bpm = fields["trainer"]["nextBpm"];

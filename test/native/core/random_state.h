@@ -42,6 +42,8 @@ inline WireState DrawState(std::mt19937& random, int run_id) {
       .speed = draw(0, 2),
   };
   for (double& accent : state.accents) accent = draw(0, 2);
+  if (static_cast<int>(state.beats_per_bar) % 3 == 0)
+    state.tempo_unit = draw(0, 1);
   return state;
 }
 

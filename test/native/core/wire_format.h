@@ -21,21 +21,23 @@ inline constexpr double kFailedEvent = 4;
 struct WireState {
   double run_id = 1, revision = 0, load_count = 0, drift_seed = 0;
   double has_anchor = 0, anchor_beat_index = 0, anchor_uptime_ms = 0;
-  double nudge_count = 0;
+  double nudge_count = 0, first_step_index = 0;
   double mode = 0, bpm = 120, has_decimal_bpm = 1, has_count_in = 0;
   double mixes_with_others = 0;
-  double beats_per_bar = 4, subdivision = 0, swing_percent = 66, sound = 0;
+  double beats_per_bar = 4, tempo_unit = 0, subdivision = 0, swing_percent = 66;
+  double sound = 0, volume_percent = 100;
   double start_bpm = 400, end_bpm = 400, step = 5, bars_per_step = 1,
          stops_at_end = 1;
   double pulse_count_a = 1, pulse_count_b = 16, sound_a = 1, sound_b = 3;
   double target_bpm = 100, amount_percent = 5, speed = 1;
-  std::array<double, 32> accents{};
+  std::array<double, 32> accents{}, is_inside_group{};
 };
 
 struct WireEvent {
   double type, run_id, revision, audio_clock_ms, heard_uptime_ms;
   double bar, beat, sub, accent, voice, bpm;
-  double bar_in_step, next_bpm, drift_target_bpm;
+  double bar_in_step, next_bpm, drift_target_bpm, step_index, is_ramp_finished;
+  double starts_beat, remaining_beat_count;
 };
 
 inline constexpr int kWireStateLength = sizeof(WireState) / sizeof(double);

@@ -28,6 +28,7 @@ function encodeFields(fields: object, header: object = {}) {
     loadCount: 0,
     driftSeed: 7,
     nudgeCount: 0,
+    firstStepIndex: 0,
   };
   return encodeState(parsePlaybackState(fields), {
     ...defaultHeader,

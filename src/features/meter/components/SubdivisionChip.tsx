@@ -1,53 +1,41 @@
 import { useAtomValue, useSetAtom } from "jotai";
 
-import { editSetupAtom, subdivisionAtom } from "../../../atoms/setupAtoms";
+import {
+  editSetupAtom,
+  meterDenAtom,
+  subdivisionAtom,
+} from "../../../atoms/setupAtoms";
+import { capitalizeText } from "../../../core/labels";
+import { getNoteName, getSubdivisionName } from "../../../core/meter/noteNames";
 import { type Subdivision, SUBDIVISIONS } from "../../../models/Meter";
-import { type Choice, ChoiceChip } from "../../../ui/ChoiceChip";
+import { ChoiceChip } from "../../../ui/ChoiceChip";
+import { SubdivisionIcon } from "./SubdivisionIcon";
 
-const DESCRIPTIONS: Record<
-  Subdivision,
-  Required<Omit<Choice<Subdivision>, "value">>
-> = {
-  quarter: {
-    title: "Quarter",
-    caption: "1 click per beat",
-    icon: "music-note-quarter",
-  },
-  eighth: {
-    title: "Eighth",
-    caption: "2 clicks per beat",
-    icon: "music-note-eighth",
-  },
-  triplet: {
-    title: "Triplet",
-    caption: "3 clicks per beat",
-    icon: "numeric-3",
-  },
-  sixteenth: {
-    title: "Sixteenth",
-    caption: "4 clicks per beat",
-    icon: "music-note-sixteenth",
-  },
-  swing: {
-    title: "Swing",
-    caption: "2 clicks per beat, long then short",
-    icon: "music-note-eighth-dotted",
-  },
-};
-
-const CHOICES = SUBDIVISIONS.map((value) => ({
-  value,
-  ...DESCRIPTIONS[value],
-}));
+function describeClicks(subdivision: Subdivision, cellName: string): string {
+  return {
+    quarter: `1 click per ${cellName}`,
+    eighth: `2 clicks per ${cellName}`,
+    triplet: `3 clicks per ${cellName}`,
+    sixteenth: `4 clicks per ${cellName}`,
+    swing: `2 clicks per ${cellName}, long then short`,
+  }[subdivision];
+}
 
 export function SubdivisionChip() {
   const selected = useAtomValue(subdivisionAtom);
+  const meterDen = useAtomValue(meterDenAtom);
   const editSetup = useSetAtom(editSetupAtom);
+  const choices = SUBDIVISIONS.map((value) => ({
+    value,
+    title: capitalizeText(getSubdivisionName(value, meterDen)),
+    caption: describeClicks(value, `${getNoteName(meterDen)} note`),
+    icon: <SubdivisionIcon subdivision={value} meterDen={meterDen} />,
+  }));
   return (
     <ChoiceChip
       title="Subdivision"
-      icon={DESCRIPTIONS[selected].icon}
-      choices={CHOICES}
+      icon={<SubdivisionIcon subdivision={selected} meterDen={meterDen} />}
+      choices={choices}
       selectedValue={selected}
       onSelect={(subdivision) => editSetup({ subdivision })}
     />

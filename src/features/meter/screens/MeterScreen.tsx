@@ -8,11 +8,27 @@ import {
   meterAtom,
   saveMeterAtom,
 } from "../../../atoms/setupAtoms";
-import { NOTE_VALUE_LABELS } from "../../../core/labels";
-import { formatGrouping, parseGrouping } from "../../../core/meter/grouping";
-import { COMMON_METERS, formatMeter } from "../../../core/meter/meters";
+import { capitalizeText } from "../../../core/labels";
+import { formatGrouping } from "../../../core/meter/grouping";
+import {
+  createMeterDraft,
+  parseMeterDraft,
+  selectCommonMeter,
+  setMeterNum,
+} from "../../../core/meter/meterDraft";
+import {
+  COMMON_GROUPINGS,
+  COMMON_METERS,
+  formatMeter,
+} from "../../../core/meter/meters";
+import { getTempoUnitName } from "../../../core/meter/noteNames";
 import { BEATS_PER_BAR_RANGE } from "../../../models/limits";
-import { type Meter, NOTE_VALUES, resizeAccents } from "../../../models/Meter";
+import {
+  isCompound,
+  NOTE_VALUES,
+  resizeAccents,
+  TEMPO_UNITS,
+} from "../../../models/Meter";
 import { Button } from "../../../ui/Button";
 import { ChipGrid } from "../../../ui/ChipGrid";
 import { ListRow } from "../../../ui/ListRow";
@@ -31,36 +47,27 @@ const METER_CHOICES = COMMON_METERS.map((value) => ({
   title: formatMeter(value),
 }));
 
+function getGroupingTitle(groupingText: string): string {
+  return groupingText || "None";
+}
+
 export function MeterScreen() {
   const navigation = useNavigation();
   const savedMeter = useAtomValue(meterAtom);
   const accents = useAtomValue(accentsAtom);
   const saveMeter = useSetAtom(saveMeterAtom);
-  const [meterNum, setMeterNum] = useState(savedMeter.meterNum);
-  const [meterDen, setMeterDen] = useState(savedMeter.meterDen);
-  const [groupingText, setGroupingText] = useState(
-    formatGrouping(savedMeter.grouping),
-  );
+  const [draft, setDraft] = useState(() => createMeterDraft(savedMeter));
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const groupingRef = useRef<TextInputInstance>(null);
-  const grouping = parseGrouping(groupingText, meterNum);
-
-  function selectCommonMeter(meter: Meter) {
-    setMeterNum(meter.meterNum);
-    setMeterDen(meter.meterDen);
-    // A typed grouping that fits the meter is kept, unless the meter has its own.
-    if (
-      meter.grouping ||
-      !parseGrouping(groupingText, meter.meterNum).isValid
-    ) {
-      setGroupingText(formatGrouping(meter.grouping));
-    }
-  }
+  const { meterNum, meterDen } = draft;
+  const meter = parseMeterDraft(draft);
+  const grouping = meter.isValid ? meter.value.grouping : null;
+  const commonGroupings = COMMON_GROUPINGS[meterNum];
 
   function submitForm() {
     setWasSubmitted(true);
-    if (grouping.isValid) {
-      saveMeter({ meterNum, meterDen, grouping: grouping.value });
+    if (meter.isValid) {
+      saveMeter(meter.value);
       navigation.goBack();
     } else {
       // The field and its error may be scrolled out of view.
@@ -74,8 +81,8 @@ export function MeterScreen() {
       <ChipGrid
         label="Common meters"
         choices={METER_CHOICES}
-        selectedTitle={formatMeter({ meterNum, meterDen })}
-        onSelect={selectCommonMeter}
+        selectedTitle={formatMeter(draft)}
+        onSelect={(value) => setDraft(selectCommonMeter(draft, value))}
       />
 
       <SectionHeader title="Custom" />
@@ -86,7 +93,7 @@ export function MeterScreen() {
             label="beats per bar"
             value={meterNum}
             range={BEATS_PER_BAR_RANGE}
-            onChange={setMeterNum}
+            onChange={(value) => setDraft(setMeterNum(draft, value))}
           />
         }
       />
@@ -96,29 +103,61 @@ export function MeterScreen() {
         values={NOTE_VALUES}
         selectedValue={meterDen}
         getLabel={String}
-        onSelect={setMeterDen}
+        onSelect={(value) => setDraft({ ...draft, meterDen: value })}
       />
       <TextField
         ref={groupingRef}
         label="Grouping (optional)"
-        value={groupingText}
-        onChangeText={setGroupingText}
+        value={draft.groupingText}
+        onChangeText={(groupingText) =>
+          setDraft({ ...draft, groupingText, isGroupingTyped: true })
+        }
         onSubmitEditing={submitForm}
         // The only numeric keypad with a plus key on both platforms.
         inputMode="tel"
         autoComplete="off"
-        error={wasSubmitted ? grouping.message : undefined}
+        error={wasSubmitted ? meter.message : undefined}
       />
-      <Text variant="caption" color="onSurfaceVariant">
-        Groups must add up to {meterNum}. BPM counts{" "}
-        {NOTE_VALUE_LABELS[meterDen]}.
-      </Text>
+      {commonGroupings && (
+        <ChipGrid
+          label="Common groupings"
+          choices={["", ...commonGroupings].map((value) => ({
+            value,
+            title: getGroupingTitle(value),
+          }))}
+          selectedTitle={
+            meter.isValid ? getGroupingTitle(formatGrouping(grouping)) : ""
+          }
+          onSelect={(groupingText) =>
+            setDraft({ ...draft, groupingText, isGroupingTyped: false })
+          }
+        />
+      )}
 
-      <SectionHeader title="Preview" />
+      {isCompound(grouping) ? (
+        <>
+          <SectionHeader title="BPM counts" />
+          <SegmentedControl
+            label="BPM counts"
+            values={TEMPO_UNITS}
+            selectedValue={draft.tempoUnit}
+            getLabel={(tempoUnit) =>
+              capitalizeText(getTempoUnitName({ meterDen, tempoUnit }))
+            }
+            onSelect={(tempoUnit) => setDraft({ ...draft, tempoUnit })}
+          />
+        </>
+      ) : (
+        <Text variant="caption" color="onSurfaceVariant">
+          Groups must add up to {meterNum}. BPM counts{" "}
+          {getTempoUnitName({ meterDen, tempoUnit: "cell" })}.
+        </Text>
+      )}
+
       <View aria-hidden>
         <BeatGrid
           accents={resizeAccents(accents, meterNum)}
-          grouping={grouping.isValid ? grouping.value : null}
+          grouping={grouping}
           cellHeight={sizes.button}
           Cell={BeatShape}
         />

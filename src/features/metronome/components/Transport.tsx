@@ -32,7 +32,7 @@ export function Transport() {
       <View style={styles.status}>
         {isScreenHeld && (
           <>
-            <Icon name="cellphone-check" size={14} />
+            <Icon source="cellphone-check" size={14} />
             <Text
               variant="caption"
               color="onSurfaceVariant"

@@ -30,7 +30,7 @@ export function VoiceDial({ poly, voice }: VoiceDialProps) {
   return (
     <Card style={styles.card}>
       <View style={styles.heading}>
-        <Icon name={icon} color={color} size={14} />
+        <Icon source={icon} color={color} size={14} />
         <Text variant="caption" color="onSurfaceVariant">
           {label}
         </Text>

@@ -11,7 +11,7 @@ interface EmptyPresetsProps {
 export function EmptyPresets({ isLoaded }: EmptyPresetsProps) {
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      <Icon name="playlist-music" color="primary" size={sizes.button} />
+      <Icon source="playlist-music" color="primary" size={sizes.button} />
       <Text variant="headline" centered>
         {isLoaded ? "No presets yet" : "Presets not loaded"}
       </Text>

@@ -52,7 +52,7 @@ export function PresetCard({
       ]}
     >
       <View testID="preset-handle" style={styles.handle}>
-        <Icon name="drag-vertical" />
+        <Icon source="drag-vertical" />
       </View>
       <Touchable aria-label={label} onPress={onLoad} style={styles.details}>
         <View style={styles.titleRow}>

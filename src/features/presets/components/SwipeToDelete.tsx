@@ -19,7 +19,7 @@ interface SwipeToDeleteProps {
 function renderDeleteBackground() {
   return (
     <Card color="error" style={styles.background}>
-      <Icon name="delete-outline" color="onError" />
+      <Icon source="delete-outline" color="onError" />
     </Card>
   );
 }

@@ -16,7 +16,7 @@ export function LicenseRow({ name, text }: LicenseRowProps) {
       <ListButton
         title={name}
         aria-expanded={isExpanded}
-        trailing={<Icon name={isExpanded ? "chevron-up" : "chevron-down"} />}
+        trailing={<Icon source={isExpanded ? "chevron-up" : "chevron-down"} />}
         onPress={() => setIsExpanded(!isExpanded)}
       />
       {isExpanded && (

@@ -104,7 +104,7 @@ export function SettingsScreen() {
         icon="information-outline"
         title={APP_NAME_AND_VERSION}
         caption="Privacy and licences"
-        trailing={<Icon name="chevron-right" />}
+        trailing={<Icon source="chevron-right" />}
         onPress={() => navigation.navigate("About")}
       />
     </Screen>

@@ -38,7 +38,7 @@ export function Keypad({ onType, onBackspace }: KeypadProps) {
                 style={[styles.key, { backgroundColor: colors.surfaceHigh }]}
               >
                 {key === BACKSPACE ? (
-                  <Icon name="backspace-outline" color="onSurface" />
+                  <Icon source="backspace-outline" color="onSurface" />
                 ) : (
                   <Text variant="input">{key}</Text>
                 )}

@@ -62,7 +62,7 @@ function StepButton({ direction, stepBpm, width, testID }: StepButtonProps) {
           {formatBpm(stepBpm)}
         </Text>
       ) : (
-        <Icon name={icon} color="onSurface" />
+        <Icon source={icon} color="onSurface" />
       )}
     </Touchable>
   );

@@ -5,10 +5,11 @@ import {
   isCountingInAtom,
 } from "../../../atoms/beatAtoms";
 import { engineStateAtom } from "../../../atoms/settingsAtoms";
-import { NOTE_VALUE_LABELS } from "../../../core/labels";
+import {
+  countsQuarters,
+  getTempoUnitName,
+} from "../../../core/meter/noteNames";
 import { formatRatio } from "../../../models/Poly";
-
-const QUARTER_NOTE = 4;
 
 const captionAtom = atom((get) => {
   if (get(isChangePendingAtom)) {
@@ -17,14 +18,13 @@ const captionAtom = atom((get) => {
   if (get(isCountingInAtom)) {
     return "Count-in";
   }
-  const { mode, poly, meterDen } = get(engineStateAtom);
+  const state = get(engineStateAtom);
+  const { mode, poly } = state;
   if (mode === "poly" && poly) {
     return `BPM · ${formatRatio(poly)}`;
   }
   const unit = mode === "drift" ? "Target BPM" : "BPM";
-  return meterDen === QUARTER_NOTE
-    ? unit
-    : `${unit} · ${NOTE_VALUE_LABELS[meterDen]}`;
+  return countsQuarters(state) ? unit : `${unit} · ${getTempoUnitName(state)}`;
 });
 
 export function useTempoCaption(): string {
