@@ -4,14 +4,15 @@ import { AppRegistry } from "react-native";
 
 import { name as appName } from "./app.json";
 import { App } from "./src/app/App";
+import { createAppStore } from "./src/app/createAppStore";
 
-const services = {
+const store = createAppStore({
   ...createNativeServices(),
   storage: createAsyncStorage("tactwell"),
-};
+});
 
 function Root() {
-  return <App services={services} />;
+  return <App store={store} />;
 }
 
 AppRegistry.registerComponent(appName, () => Root);

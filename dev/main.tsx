@@ -2,6 +2,7 @@ import { createAsyncStorage } from "@react-native-async-storage/async-storage";
 import { createRoot } from "react-dom/client";
 
 import { App } from "../src/app/App";
+import { createAppStore } from "../src/app/createAppStore";
 import type { Services } from "../src/core/services/Services";
 import { createScreenWakeLock } from "./createScreenWakeLock";
 import { createWorkletEngine } from "./engine/createWorkletEngine";
@@ -15,5 +16,5 @@ const services: Services = {
 };
 
 createRoot(document.getElementById("root") as HTMLElement).render(
-  <App services={services} />,
+  <App store={createAppStore(services)} />,
 );

@@ -1,3 +1,4 @@
+import { logError } from "../../src/core/logError";
 import { createClickNode } from "./createClickNode";
 import type {
   CoreCall,
@@ -74,6 +75,7 @@ export class ProcessorConnection {
   }
 
   private handleFailure(message: string): void {
+    logError("The audio worklet", message);
     this.close(new Error(message));
     this.listener.onFailure();
   }

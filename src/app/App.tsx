@@ -1,26 +1,24 @@
-import { createStore, Provider, useAtomValue } from "jotai";
-import { useEffect, useState } from "react";
+import { Provider, useAtomValue } from "jotai";
+import { ErrorBoundary } from "react-error-boundary";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from "react-native-safe-area-context";
 
+import { stopPlaybackAtom } from "../atoms/playbackAtoms";
 import { isStorageLoadingAtom } from "../atoms/storageAtoms";
-import type { Services } from "../core/services/Services";
 import { AppNavigator } from "../navigation/AppNavigator";
 import { ThemeProvider } from "../ui/ThemeProvider";
-import { connectServices } from "./connectServices";
+import type { AppStore } from "./createAppStore";
+import { ErrorScreen } from "./ErrorScreen";
 
 interface AppProps {
-  services: Services;
+  store: AppStore;
 }
 
-export function App({ services }: AppProps) {
-  const [store] = useState(createStore);
+export function App({ store }: AppProps) {
   const isLoading = useAtomValue(isStorageLoadingAtom, { store });
-
-  useEffect(() => connectServices(store, services), [store, services]);
 
   // Rendering earlier would flash the default tempo and theme.
   if (isLoading) {
@@ -31,7 +29,13 @@ export function App({ services }: AppProps) {
       <GestureHandlerRootView>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <ThemeProvider>
-            <AppNavigator />
+            {/* React itself logs the error that a boundary catches. */}
+            <ErrorBoundary
+              FallbackComponent={ErrorScreen}
+              onError={() => store.set(stopPlaybackAtom)}
+            >
+              <AppNavigator />
+            </ErrorBoundary>
           </ThemeProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>

@@ -8,7 +8,9 @@ import {
 } from "../core/presets/presetState";
 import { setStateBpm } from "../core/tempo/stateTempo";
 import type { Preset } from "../models/Preset";
+import { loadSetupAtom } from "./engineRequestAtoms";
 import {
+  createSettingAtom,
   currentPresetIdAtom,
   decimalBpmAtom,
   engineStateAtom,
@@ -28,21 +30,23 @@ export const currentPresetAtom = atom(
   (get) => get(presetsAtom)[get(currentPresetIndexAtom)] ?? null,
 );
 
-export const isPresetEditedAtom = atom((get) => {
-  const preset = get(currentPresetAtom);
-  return (
-    preset !== null &&
-    isStateEdited(get(engineStateAtom), preset.state, get(decimalBpmAtom))
-  );
+const isPresetTempoReplacedAtom = createSettingAtom("isPresetTempoReplaced");
+
+/** Tells a 127 that the user has just set from a preset's 127.3 that plays as 127. */
+export const markTempoSetAtom = atom(null, (get, set) => {
+  const savedBpm = get(currentPresetAtom)?.state.bpm;
+  if (savedBpm !== undefined && !Number.isInteger(savedBpm)) {
+    set(isPresetTempoReplacedAtom, get(engineStateAtom).bpm !== savedBpm);
+  }
 });
 
 /** The current preset's exact tempo while it plays rounded, otherwise null. */
 export const unroundedBpmAtom = atom((get) => {
   const saved = get(currentPresetAtom)?.state;
-  return saved &&
-    isSavedBpmRounded(get(engineStateAtom), saved, get(decimalBpmAtom))
-    ? saved.bpm
-    : null;
+  if (!saved || get(decimalBpmAtom) || get(isPresetTempoReplacedAtom)) {
+    return null;
+  }
+  return isSavedBpmRounded(get(engineStateAtom), saved) ? saved.bpm : null;
 });
 
 export const unroundedStateAtom = atom((get) => {
@@ -50,18 +54,29 @@ export const unroundedStateAtom = atom((get) => {
   return setStateBpm(state, get(unroundedBpmAtom) ?? state.bpm);
 });
 
+export const isPresetEditedAtom = atom((get) => {
+  const preset = get(currentPresetAtom);
+  return (
+    preset !== null && isStateEdited(get(unroundedStateAtom), preset.state)
+  );
+});
+
+export const markPresetCurrentAtom = atom(null, (_get, set, id: string) =>
+  set(updateSettingsAtom, {
+    currentPresetId: id,
+    isPresetTempoReplaced: false,
+  }),
+);
+
 /** Turning decimals on restores the tenths of a preset that was playing rounded. */
 export const switchDecimalsAtom = atom(null, (get, set, decimalBpm: boolean) =>
   set(updateSettingsAtom, { decimalBpm, lastState: get(unroundedStateAtom) }),
 );
 
 export const loadPresetAtom = atom(null, (get, set, preset: Preset) => {
-  const lastState = mergePresetState(get(engineStateAtom), preset.state);
-  set(
-    updateSettingsAtom,
-    { lastState, currentPresetId: preset.id },
-    { isLoad: true },
-  );
+  const state = mergePresetState(get(engineStateAtom), preset.state);
+  set(loadSetupAtom, state);
+  set(markPresetCurrentAtom, preset.id);
 });
 
 export const stepPresetAtom = atom(null, (get, set, direction: 1 | -1) => {

@@ -1,7 +1,7 @@
 import { atom } from "jotai";
 
 import type { EngineEvent } from "../core/services/ClickEngine";
-import type { PulseKind } from "../core/services/Haptics";
+import type { HapticKind } from "../core/services/Haptics";
 import { isPlayingAtom } from "./playbackAtoms";
 import { servicesAtom } from "./servicesAtom";
 import { hapticsEnabledAtom, keepAwakeEnabledAtom } from "./settingsAtoms";
@@ -11,27 +11,30 @@ export const shouldKeepAwakeAtom = atom(
 );
 
 /** What the platform reports, which differs from `shouldKeepAwakeAtom` after a refusal. */
-export const isScreenHeldAtom = atom(false);
+export const isWakeLockHeldAtom = atom(false);
 
 export const hasHapticsAtom = atom((get) =>
   get(servicesAtom).haptics.isSupported(),
 );
 
-export const pulseAtom = atom(null, (get, _set, kind: PulseKind) => {
+export const playHapticAtom = atom(null, (get, _set, kind: HapticKind) => {
   if (get(hapticsEnabledAtom) && get(hasHapticsAtom)) {
     get(servicesAtom).haptics.pulse(kind);
   }
 });
 
 /** Under half of the shortest beat, so the events queued during a stall pulse once at most. */
-const MAX_PULSE_AGE_MS = 60;
+const MAX_HAPTIC_AGE_MS = 60;
 
-export const pulseOnBeatAtom = atom(null, (_get, set, event: EngineEvent) => {
-  if (
-    event.type === "beat" &&
-    event.startsBeat &&
-    event.ageMs <= MAX_PULSE_AGE_MS
-  ) {
-    set(pulseAtom, event.accent);
-  }
-});
+export const playBeatHapticAtom = atom(
+  null,
+  (_get, set, event: EngineEvent) => {
+    if (
+      event.type === "beat" &&
+      event.startsBeat &&
+      event.ageMs <= MAX_HAPTIC_AGE_MS
+    ) {
+      set(playHapticAtom, event.accent);
+    }
+  },
+);

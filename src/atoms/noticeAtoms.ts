@@ -1,12 +1,8 @@
 import { atom, type Getter, type Setter } from "jotai";
 
-import {
-  type PlaybackError,
-  playbackErrorAtom,
-  updateEngineAtom,
-} from "./playbackAtoms";
+import { type PlaybackError, playbackErrorAtom } from "./playbackAtoms";
 import { deletedPresetsAtom, undoDeletionsAtom } from "./presetDeletionAtoms";
-import { STORED_KEYS, syncStorageAtom } from "./storageAtoms";
+import { STORAGE_ATOMS, syncStorageAtom } from "./storageAtoms";
 
 interface Notice {
   message: string;
@@ -18,11 +14,6 @@ const PLAYBACK_ERROR_MESSAGES: Record<PlaybackError, string> = {
   startFailed: "Couldn’t start the sound. Press Play to try again.",
   updateFailed: "Couldn’t apply that change. Stop, then press Play.",
   outputFailed: "The sound output was lost. Press Play to try again.",
-};
-
-const REPAIR_MESSAGES = {
-  settings: "Some saved settings were damaged and have been reset.",
-  presets: "Some saved presets were damaged and have been removed.",
 };
 
 function getUndoNotice(get: Getter): Notice | null {
@@ -53,22 +44,24 @@ function getPlaybackNotice(get: Getter): Notice | null {
 }
 
 function getRepairNotice(get: Getter): Notice | null {
-  const repaired = STORED_KEYS.find((stored) => get(stored.wasRepairedAtom));
-  if (!repaired) {
-    return null;
+  for (const { repairMessageAtom } of STORAGE_ATOMS) {
+    const message = get(repairMessageAtom);
+    if (message) {
+      return {
+        message,
+        actionLabel: "Dismiss",
+        runAction: (set) => set(repairMessageAtom, null),
+      };
+    }
   }
-  return {
-    message: REPAIR_MESSAGES[repaired.key],
-    actionLabel: "Dismiss",
-    runAction: (set) => set(repaired.wasRepairedAtom, false),
-  };
+  return null;
 }
 
 function getStorageFailureMessage(get: Getter): string | null {
-  const unread = STORED_KEYS.filter(
+  const unread = STORAGE_ATOMS.filter(
     (stored) => get(stored.readStatusAtom) === "failed",
   );
-  const unwritten = STORED_KEYS.filter((stored) =>
+  const unwritten = STORAGE_ATOMS.filter((stored) =>
     get(stored.hasWriteFailedAtom),
   );
   if (unread.length > 0) {
@@ -79,14 +72,8 @@ function getStorageFailureMessage(get: Getter): string | null {
     : null;
 }
 
-function joinKeys(storedKeys: typeof STORED_KEYS): string {
-  return storedKeys.map(({ key }) => key).join(" and ");
-}
-
-async function retryStorage(set: Setter) {
-  await set(syncStorageAtom);
-  // A successful read replaces the setup, which may be playing.
-  set(updateEngineAtom);
+function joinKeys(storageAtoms: typeof STORAGE_ATOMS): string {
+  return storageAtoms.map(({ key }) => key).join(" and ");
 }
 
 function getStorageFailureNotice(get: Getter): Notice | null {
@@ -97,17 +84,17 @@ function getStorageFailureNotice(get: Getter): Notice | null {
   return {
     message,
     actionLabel: "Retry",
-    runAction: (set) => void retryStorage(set),
+    runAction: (set) => set(syncStorageAtom),
   };
 }
 
-/** One notice shows at a time: first the one that expires, last the one that persists. */
+/** One notice shows at a time: first the one that expires, last those that only inform. */
 export const noticeAtom = atom(
   (get) =>
     getUndoNotice(get) ??
+    getStorageFailureNotice(get) ??
     getPlaybackNotice(get) ??
-    getRepairNotice(get) ??
-    getStorageFailureNotice(get),
+    getRepairNotice(get),
 );
 
 export const runNoticeActionAtom = atom(null, (get, set) =>

@@ -1,6 +1,10 @@
 import { atom } from "jotai";
 
-import { insertPreset, removePreset } from "../core/presets/presetOrder";
+import {
+  type Neighbours,
+  removePreset,
+  restorePreset,
+} from "../core/presets/presetOrder";
 import type { Preset } from "../models/Preset";
 import { presetsAtom } from "./currentPresetAtoms";
 import { currentPresetIdAtom } from "./settingsAtoms";
@@ -9,7 +13,7 @@ const UNDO_TIMEOUT_MS = 5000;
 
 interface Deletion {
   preset: Preset;
-  index: number;
+  neighbours: Neighbours;
   wasCurrent: boolean;
 }
 
@@ -33,7 +37,11 @@ export const deletePresetAtom = atom(null, (get, set, id: string) => {
     set(currentPresetIdAtom, null);
   }
 
-  const deletions = [{ preset, index, wasCurrent }, ...get(deletionsAtom)];
+  const neighbours = {
+    previousId: presets[index - 1]?.id,
+    nextId: presets[index + 1]?.id,
+  };
+  const deletions = [{ preset, neighbours, wasCurrent }, ...get(deletionsAtom)];
   set(deletionsAtom, deletions);
   setTimeout(() => {
     // A later deletion restarts the timeout for all of them.
@@ -44,8 +52,8 @@ export const deletePresetAtom = atom(null, (get, set, id: string) => {
 });
 
 export const undoDeletionsAtom = atom(null, (get, set) => {
-  for (const { preset, index, wasCurrent } of get(deletionsAtom)) {
-    set(presetsAtom, insertPreset(get(presetsAtom), preset, index));
+  for (const { preset, neighbours, wasCurrent } of get(deletionsAtom)) {
+    set(presetsAtom, restorePreset(get(presetsAtom), preset, neighbours));
     // A preset that was loaded in the meantime stays current.
     if (wasCurrent && get(currentPresetIdAtom) === null) {
       set(currentPresetIdAtom, preset.id);

@@ -3,23 +3,23 @@ import { atom } from "jotai";
 import { insertPreset, removePreset } from "../core/presets/presetOrder";
 import { MAX_PRESET_COUNT } from "../models/limits";
 import { createPresetId, createTimestamp, type Preset } from "../models/Preset";
-import { presetsAtom, unroundedStateAtom } from "./currentPresetAtoms";
+import {
+  markPresetCurrentAtom,
+  presetsAtom,
+  unroundedStateAtom,
+} from "./currentPresetAtoms";
 import { deletedPresetsAtom } from "./presetDeletionAtoms";
-import { currentPresetIdAtom } from "./settingsAtoms";
 import { storedPresets } from "./storageAtoms";
 
 export const arePresetsLoadedAtom = atom(
   (get) => get(storedPresets.readStatusAtom) === "done",
 );
 
-/** Until its undo expires, a deleted preset keeps its name and counts toward the limit. */
-export const retainedPresetsAtom = atom((get) => [
-  ...get(presetsAtom),
-  ...get(deletedPresetsAtom),
-]);
-
+/** Until its undo expires, a deleted preset counts toward the limit. */
 export const isPresetLimitReachedAtom = atom(
-  (get) => get(retainedPresetsAtom).length >= MAX_PRESET_COUNT,
+  (get) =>
+    get(presetsAtom).length + get(deletedPresetsAtom).length >=
+    MAX_PRESET_COUNT,
 );
 
 export const savePresetAtom = atom(null, (get, set, name: string) => {
@@ -32,7 +32,7 @@ export const savePresetAtom = atom(null, (get, set, name: string) => {
     updatedAt: timestamp,
   };
   set(presetsAtom, [...get(presetsAtom), preset]);
-  set(currentPresetIdAtom, preset.id);
+  set(markPresetCurrentAtom, preset.id);
 });
 
 const updatePresetAtom = atom(
@@ -55,7 +55,7 @@ export const renamePresetAtom = atom(
 
 export const overwritePresetAtom = atom(null, (get, set, id: string) => {
   set(updatePresetAtom, id, { state: get(unroundedStateAtom) });
-  set(currentPresetIdAtom, id);
+  set(markPresetCurrentAtom, id);
 });
 
 export const movePresetAtom = atom(

@@ -1,22 +1,18 @@
 import { atom } from "jotai";
 
-import type { UpdateOptions } from "../core/services/ClickEngine";
 import { quantizeSettings } from "../core/tempo/stateTempo";
 import type { Settings } from "../models/Settings";
-import { updateEngineAtom } from "./playbackAtoms";
 import { storedSettings } from "./storageAtoms";
 
-/** Every edit passes through here, which keeps storage and the engine in agreement. */
 export const updateSettingsAtom = atom(
   null,
-  (get, set, changes: Partial<Settings>, options?: UpdateOptions) => {
+  (get, set, changes: Partial<Settings>) => {
     const settings = { ...get(storedSettings.valueAtom), ...changes };
     set(storedSettings.valueAtom, quantizeSettings(settings));
-    set(updateEngineAtom, options);
   },
 );
 
-function createSettingAtom<Key extends keyof Settings>(key: Key) {
+export function createSettingAtom<Key extends keyof Settings>(key: Key) {
   return atom(
     (get) => get(storedSettings.valueAtom)[key],
     (_get, set, value: Settings[Key]) =>
@@ -30,5 +26,6 @@ export const hapticsEnabledAtom = createSettingAtom("haptics");
 export const keepAwakeEnabledAtom = createSettingAtom("keepAwake");
 export const swingPercentAtom = createSettingAtom("swingPercent");
 export const countInAtom = createSettingAtom("countIn");
+export const volumePercentAtom = createSettingAtom("volumePercent");
 export const engineStateAtom = createSettingAtom("lastState");
 export const currentPresetIdAtom = createSettingAtom("currentPresetId");

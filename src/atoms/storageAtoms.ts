@@ -1,5 +1,7 @@
+import { dequal } from "dequal";
 import { atom } from "jotai";
 
+import { logError } from "../core/logError";
 import { presetsCodec } from "../core/storage/presetsCodec";
 import { settingsCodec } from "../core/storage/settingsCodec";
 import type { StorageCodec } from "../core/storage/StorageCodec";
@@ -10,7 +12,7 @@ type ReadStatus = "pending" | "done" | "failed";
 function createStorageAtoms<Value>(codec: StorageCodec<Value>) {
   const cacheAtom = atom(codec.defaultValue);
   const readStatusAtom = atom<ReadStatus>("pending");
-  const wasRepairedAtom = atom(false);
+  const repairMessageAtom = atom<string | null>(null);
   const hasWriteFailedAtom = atom(false);
   const isWritingAtom = atom(false);
 
@@ -27,7 +29,8 @@ function createStorageAtoms<Value>(codec: StorageCodec<Value>) {
       try {
         await get(servicesAtom).storage.setItem(codec.key, codec.encode(value));
         set(hasWriteFailedAtom, false);
-      } catch {
+      } catch (error) {
+        logError(`storage.setItem("${codec.key}")`, error);
         set(hasWriteFailedAtom, true);
       }
     } while (value !== get(cacheAtom));
@@ -35,12 +38,12 @@ function createStorageAtoms<Value>(codec: StorageCodec<Value>) {
   });
 
   const applyStoredTextAtom = atom(null, (_get, set, text: string | null) => {
-    const { value, wasRepaired } =
+    const { value, repairMessage } =
       text === null
-        ? { value: codec.defaultValue, wasRepaired: false }
+        ? { value: codec.defaultValue, repairMessage: null }
         : codec.decode(text);
     set(cacheAtom, value);
-    set(wasRepairedAtom, wasRepaired);
+    set(repairMessageAtom, repairMessage);
     set(readStatusAtom, "done");
     // Repairs and generated ids are stored, so that they happen once.
     if (text !== null && codec.encode(value) !== text) {
@@ -59,15 +62,18 @@ function createStorageAtoms<Value>(codec: StorageCodec<Value>) {
     if (result.status === "fulfilled") {
       set(applyStoredTextAtom, result.value);
     } else {
+      logError(`storage.getItem("${codec.key}")`, result.reason);
       set(readStatusAtom, "failed");
     }
   });
 
   const valueAtom = atom(
     (get) => get(cacheAtom),
-    (_get, set, value: Value) => {
-      set(cacheAtom, value);
-      void set(writeAtom);
+    (get, set, value: Value) => {
+      if (!dequal(value, get(cacheAtom))) {
+        set(cacheAtom, value);
+        void set(writeAtom);
+      }
     },
   );
 
@@ -77,7 +83,7 @@ function createStorageAtoms<Value>(codec: StorageCodec<Value>) {
     readAtom,
     writeAtom,
     readStatusAtom,
-    wasRepairedAtom,
+    repairMessageAtom,
     hasWriteFailedAtom,
   };
 }
@@ -85,21 +91,26 @@ function createStorageAtoms<Value>(codec: StorageCodec<Value>) {
 export const storedSettings = createStorageAtoms(settingsCodec);
 export const storedPresets = createStorageAtoms(presetsCodec);
 
-export const STORED_KEYS = [storedPresets, storedSettings];
+export const STORAGE_ATOMS = [storedPresets, storedSettings];
 
 export const isStorageLoadingAtom = atom((get) =>
-  STORED_KEYS.some(({ readStatusAtom }) => get(readStatusAtom) === "pending"),
+  STORAGE_ATOMS.some(({ readStatusAtom }) => get(readStatusAtom) === "pending"),
 );
 
+export const retryFailedWritesAtom = atom(null, (get, set) => {
+  for (const { hasWriteFailedAtom, writeAtom } of STORAGE_ATOMS) {
+    if (get(hasWriteFailedAtom)) {
+      void set(writeAtom);
+    }
+  }
+});
+
 /** Reads each key that is unread, and repeats each write that failed. */
-export const syncStorageAtom = atom(null, async (get, set) => {
-  await Promise.all(
-    STORED_KEYS.map(async (stored) => {
-      if (get(stored.readStatusAtom) !== "done") {
-        await set(stored.readAtom);
-      } else if (get(stored.hasWriteFailedAtom)) {
-        await set(stored.writeAtom);
-      }
-    }),
-  );
+export const syncStorageAtom = atom(null, (get, set) => {
+  for (const { readStatusAtom, readAtom } of STORAGE_ATOMS) {
+    if (get(readStatusAtom) !== "done") {
+      void set(readAtom);
+    }
+  }
+  set(retryFailedWritesAtom);
 });

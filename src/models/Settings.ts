@@ -22,6 +22,8 @@ export const SettingsSchema = v.object({
   ...AudibleSettingsSchema.entries,
   lastState: v.optional(EngineStateSchema, DEFAULT_ENGINE_STATE),
   currentPresetId: v.optional(v.nullable(v.string()), null),
+  /** True once the user has replaced the current preset's fractional tempo. */
+  isPresetTempoReplaced: v.optional(v.boolean(), false),
 });
 
 export type AudibleSettings = v.InferOutput<typeof AudibleSettingsSchema>;

@@ -2,6 +2,7 @@ import { act, render, screen } from "@testing-library/react-native";
 import { Profiler } from "react";
 
 import { App } from "../../src/app/App";
+import { createAppStore } from "../../src/app/createAppStore";
 import { MODES } from "../../src/models/EngineState";
 import {
   advanceTimers,
@@ -19,7 +20,7 @@ test.each(MODES)(
     const onRender = jest.fn();
     render(
       <Profiler id="app" onRender={onRender}>
-        <App services={services} />
+        <App store={createAppStore(services)} />
       </Profiler>,
     );
     await advanceTimers();
@@ -51,4 +52,33 @@ test("the Drift summary includes beats played in the background", async () => {
   act(() => clickEngine.stopFromNotification());
   await act(async () => setAppState("active"));
   expect(screen.getByTestId("drift-summary")).toBeOnTheScreen();
+});
+
+describe("while the platform has destroyed the view", () => {
+  async function playDrift({ isMounted }: { isMounted: boolean }) {
+    const app = await launchApp({
+      settings: { haptics: true, lastState: { mode: "drift" } },
+    });
+    await pressButton("Play");
+    if (!isMounted) screen.unmount();
+    await app.advancePlayback(60_000);
+    if (!isMounted) render(<App store={app.store} />);
+    await app.advancePlayback(1000);
+    await pressButton("Stop");
+    const summary = screen
+      .getAllByText(/BPM · /)
+      .map(({ props }) => props.children.join(""));
+    screen.unmount();
+    return { summary, hapticCount: app.haptics.pulses.length };
+  }
+
+  test("the Drift summary counts every beat", async () => {
+    const { summary } = await playDrift({ isMounted: true });
+    expect(await playDrift({ isMounted: false })).toMatchObject({ summary });
+  });
+
+  test("haptics continue", async () => {
+    const { hapticCount } = await playDrift({ isMounted: false });
+    expect(hapticCount).toBeGreaterThan(118);
+  });
 });

@@ -38,22 +38,23 @@ const COMMANDS = {
     if (!model.presets[index]) return;
     app.store.set(deletePresetAtom, model.presets[index].id);
     model.deletions.unshift({
-      index,
+      neighbour: model.presets[index === 0 ? 1 : index - 1],
+      offset: index === 0 ? 0 : 1,
       preset: model.presets.splice(index, 1)[0],
     });
   },
   undoDeletions({ app, model }) {
     app.store.set(undoDeletionsAtom);
-    model.deletions
-      .splice(0)
-      .forEach(({ index, preset }) => model.presets.splice(index, 0, preset));
+    for (const { neighbour, offset, preset } of model.deletions.splice(0)) {
+      const index = neighbour ? model.presets.indexOf(neighbour) + offset : 0;
+      model.presets.splice(index, 0, preset);
+    }
   },
   async expireUndo({ model }) {
     await jest.advanceTimersByTimeAsync(5000);
     model.deletions = [];
   },
   async restartApp(context) {
-    context.app.disconnect();
     context.app = await launchStore({ storage: context.app.storage });
     context.model.deletions = [];
   },
@@ -86,7 +87,6 @@ test("random edits and restarts leave the app and its storage equal to the model
             model.presets.find(({ id }) => id === model.currentId)?.id,
           );
         }
-        context.app.disconnect();
       },
     ),
   );

@@ -1,8 +1,8 @@
 import { expect, type Page, test as baseTest } from "@playwright/test";
 
-import { getDifferences } from "../../scripts/bench/statistics";
 import type { Point, Pointer } from "../../scripts/browser/pointers";
 import { recordAudio } from "../../scripts/browser/recordAudio";
+import { getDifferences } from "../../src/core/statistics";
 
 export const test = baseTest.extend({
   /** Fails the test on a console error, an exception or a request to another origin. */

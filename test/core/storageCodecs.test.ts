@@ -48,7 +48,7 @@ describe("settings", () => {
     expect(decodeSettings({ ...release.settings, [key]: value })).toMatchObject(
       {
         value: { ...release.settings, [key]: DEFAULT_SETTINGS[key] },
-        wasRepaired: true,
+        repairMessage: expect.stringContaining("damaged"),
       },
     );
   });
@@ -69,14 +69,14 @@ describe("settings", () => {
   ])("the missing fields of %j fit those present", (lastState, expected) => {
     expect(decodeSettings({ lastState })).toMatchObject({
       value: { lastState: expected },
-      wasRepaired: false,
+      repairMessage: null,
     });
   });
 
   test.each(["", '{"theme":"da', "null", "[]", "7"])("%j is reset", (text) => {
     expect(settingsCodec.decode(text)).toEqual({
       value: DEFAULT_SETTINGS,
-      wasRepaired: true,
+      repairMessage: expect.stringContaining("damaged"),
     });
   });
 });
@@ -85,7 +85,7 @@ test("damaged text inside lastState keeps the preferences on both sides of it", 
   const text = JSON.stringify(release.settings).replace('"bpm"', '"bpm');
   expect(settingsCodec.decode(text)).toMatchObject({
     value: { ...release.settings, lastState: DEFAULT_SETTINGS.lastState },
-    wasRepaired: true,
+    repairMessage: expect.stringContaining("damaged"),
   });
 });
 
@@ -99,9 +99,9 @@ describe("presets", () => {
     [{ name: 7 }],
     [{ state: { bpm: "fast" } }],
   ])("the corrupt record %j is dropped alone", (record) => {
-    const { value, wasRepaired } = decodePresets([first, record, ...others]);
+    const { value, repairMessage } = decodePresets([first, record, ...others]);
     expect(getNames(value)).toEqual(getNames(release.presets));
-    expect(wasRepaired).toBe(true);
+    expect(repairMessage).toContain("damaged");
   });
 
   test("text truncated at any index keeps exactly its complete records", () => {
@@ -111,9 +111,9 @@ describe("presets", () => {
       const complete = release.presets.filter((preset) =>
         truncated.includes(JSON.stringify(preset)),
       );
-      const { value, wasRepaired } = presetsCodec.decode(truncated);
+      const { value, repairMessage } = presetsCodec.decode(truncated);
       expect(JSON.parse(presetsCodec.encode(value))).toMatchObject(complete);
-      expect(wasRepaired).toBe(true);
+      expect(repairMessage).toContain("damaged");
     }
   });
 
@@ -134,7 +134,10 @@ describe("presets", () => {
   });
 
   test.each(["{}", "null", '"text"'])("%s is reset", (text) => {
-    expect(presetsCodec.decode(text)).toEqual({ value: [], wasRepaired: true });
+    expect(presetsCodec.decode(text)).toEqual({
+      value: [],
+      repairMessage: expect.stringContaining("damaged"),
+    });
   });
 
   test("the array index decides the order", () => {
@@ -172,11 +175,33 @@ test.each([settingsCodec, presetsCodec])(
           );
           expect(codec.decode(codec.encode(value))).toEqual({
             value,
-            wasRepaired: false,
+            repairMessage: null,
           });
         },
       ),
       { numRuns: 1000 },
     );
+  },
+);
+
+test.each([
+  ['[{"name":7},{"name":"A"}]', "1 saved preset was"],
+  [
+    '[{"id":"a","state":{x}},{"i#":"b","state":{}},{"id":"c","state":{}}]',
+    "2 saved presets were",
+  ],
+])("the repair of %s says how many presets went", (text, expected) => {
+  expect(presetsCodec.decode(text).repairMessage).toContain(expected);
+});
+
+test.each([settingsCodec, presetsCodec])(
+  "recovering $key parses each character at most twice",
+  (codec) => {
+    const text = `[{"id":"a","lastState":${"[".repeat(1000)}${"],".repeat(1000)}`;
+    const parse = jest.spyOn(JSON, "parse");
+    codec.decode(text);
+    const parsedText = parse.mock.calls.map(([part]) => part).join("");
+    parse.mockRestore();
+    expect(parsedText.length).toBeLessThanOrEqual(2 * text.length);
   },
 );

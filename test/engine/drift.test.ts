@@ -2,8 +2,8 @@ import fc from "fast-check";
 
 import { parsePlaybackState } from "../../modules/click-engine/src/parsePlaybackState";
 import { renderAudio } from "../../scripts/audio/renderAudio";
-import { getDifferences } from "../../scripts/bench/statistics";
 import type { BeatEvent } from "../../src/core/services/ClickEngine";
+import { getDifferences } from "../../src/core/statistics";
 import type { Drift } from "../../src/models/Drift";
 import { FakeClickEngine } from "../standIns/FakeClickEngine";
 import { createStateArbitrary } from "./support/arbitraries";

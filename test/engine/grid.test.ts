@@ -1,7 +1,7 @@
 import fc from "fast-check";
 
 import { parsePlaybackState } from "../../modules/click-engine/src/parsePlaybackState";
-import { getDifferences } from "../../scripts/bench/statistics";
+import { getDifferences } from "../../src/core/statistics";
 import { SimulatedDevice } from "./support/SimulatedDevice";
 
 const STATE = parsePlaybackState({ bpm: 127.3, decimalBpm: true });

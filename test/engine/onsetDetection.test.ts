@@ -1,7 +1,7 @@
 import fc from "fast-check";
 
 import { computeExpectedBars } from "../../scripts/audio/expectedClicks";
-import { getDifferences } from "../../scripts/bench/statistics";
+import { getDifferences } from "../../src/core/statistics";
 import { FakeClickEngine } from "../standIns/FakeClickEngine";
 import { createStateArbitrary } from "./support/arbitraries";
 

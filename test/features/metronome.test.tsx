@@ -1,5 +1,6 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
 
+import { App } from "../../src/app/App";
 import {
   advanceTimers,
   getBeatLabels,
@@ -11,6 +12,7 @@ import {
   renderApp,
   selectOption,
 } from "../support/appDriver";
+import { takeLoggedLines } from "../support/consoleLog";
 import { createServices } from "../support/createServices";
 
 const getPlayButton = () => screen.getByTestId("play-button");
@@ -95,13 +97,18 @@ test("a subdivision chosen during playback starts on the next beat", async () =>
   expect(getClickIntervalsMs()).toEqual([500, 250, 250]);
 });
 
-test("the setup survives a restart, and playback does not", async () => {
+test("the setup survives a restart", async () => {
   const { restartApp } = await launchApp();
-  await pressButton("Play");
   await pressButton("Sound, Click");
   await selectOption(/^Rim/);
   await restartApp();
   expect(screen.getByRole("button", { name: "Sound, Rim" })).toBeOnTheScreen();
+});
+
+test("playback does not survive a restart", async () => {
+  const { restartApp } = await launchApp();
+  await pressButton("Play");
+  await restartApp();
   expect(getPlayButton()).toHaveAccessibleName("Play");
 });
 
@@ -125,6 +132,7 @@ describe("a failed start", () => {
     const app = await launchApp();
     app.clickEngine.failNextStart();
     await pressButton("Play");
+    takeLoggedLines();
     return app;
   }
 
@@ -154,11 +162,11 @@ test("an interruption stops playback, and nothing resumes it", async () => {
 });
 
 test("a recreated view shows the playback that continued without it", async () => {
-  const services = createServices();
-  await renderApp(services);
+  const { store } = await launchApp();
   await pressButton("Play");
   screen.unmount();
-  await renderApp(services);
+  render(<App store={store} />);
+  await advanceTimers();
   expect(getPlayButton()).toHaveAccessibleName("Stop");
   expect(screen.getByText("Screen stays on")).toBeOnTheScreen();
 });
@@ -172,11 +180,19 @@ test("shows no default values while storage loads", async () => {
   expect(getBpmValue()).toHaveTextContent("90");
 });
 
-test("a refused screen lock is not reported as held, and playback continues", async () => {
-  const { keepAwake, advancePlayback } = await launchApp();
-  keepAwake.isRefusing = true;
-  await pressButton("Play");
-  await advancePlayback(500);
-  expect(screen.queryByText("Screen stays on")).toBeNull();
-  expect(getLitBeatNumber()).toBe(1);
+describe("a refused wake lock", () => {
+  beforeEach(async () => {
+    const { keepAwake, advancePlayback } = await launchApp();
+    keepAwake.isRefusing = true;
+    await pressButton("Play");
+    await advancePlayback(500);
+  });
+
+  test("is not reported as held", () => {
+    expect(screen.queryByText("Screen stays on")).toBeNull();
+  });
+
+  test("does not stop playback", () => {
+    expect(getLitBeatNumber()).toBe(1);
+  });
 });

@@ -11,6 +11,7 @@ import {
   renderApp,
   selectOption,
 } from "../support/appDriver";
+import { takeLoggedLines } from "../support/consoleLog";
 import { createServices } from "../support/createServices";
 
 const PRESETS = [
@@ -91,6 +92,7 @@ describe("saving", () => {
     const services = createServices({ presets: PRESETS });
     services.storage.unreadableKeys.add("presets");
     await renderApp(services);
+    takeLoggedLines();
     await pressTestId("open-presets");
     expect(screen.getByRole("button", { name: "Save current" })).toBeDisabled();
 
@@ -158,12 +160,18 @@ describe("deleting", () => {
     await openList();
     await chooseMenuItem("Ballad", "Delete");
     await saveCurrent("Ballad");
-    expect(screen.getByText("Another preset has this name")).toBeOnTheScreen();
+    expect(screen.getByText(/just deleted keeps this name/)).toBeOnTheScreen();
   });
 });
 
 describe("the preset bar", () => {
-  test("Previous loads the last preset when none is current, and announces it", async () => {
+  test("Previous loads the last preset when none is current", async () => {
+    await launchWithPresets();
+    await pressTestId("preset-previous");
+    expect(getBpmValue()).toHaveTextContent("150");
+  });
+
+  test("a loaded preset is announced", async () => {
     await launchWithPresets();
     await pressTestId("preset-previous");
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
@@ -180,11 +188,17 @@ describe("the preset bar", () => {
     expect(getClickIntervalsMs()).toEqual([500, 500, 500, 500, 1000]);
   });
 
-  test("an edit is marked and not saved into the preset", async () => {
-    const { storage } = await launchWithPresets();
+  test("an edit is marked", async () => {
+    await launchWithPresets();
     await pressTestId("preset-next");
     await pressTestId("bpm-up");
     expect(screen.getByText("1 of 3 · edited")).toBeOnTheScreen();
+  });
+
+  test("an edit is not saved into the preset", async () => {
+    const { storage } = await launchWithPresets();
+    await pressTestId("preset-next");
+    await pressTestId("bpm-up");
     expect(storage.readJson("presets")).toMatchObject(PRESETS);
   });
 
@@ -221,6 +235,15 @@ describe("a preset with tenths while decimals are off", () => {
     await pressTestId("open-presets");
     await saveCurrent("Copy");
     expect(storage.readJson("presets").at(-1).state.bpm).toBe(127.3);
+  });
+
+  test("is overwritten with 127 once the user has set the tempo back to it", async () => {
+    const { storage, restartApp } = await loadNightDrive();
+    await pressTestId("bpm-up");
+    await pressTestId("bpm-down");
+    await restartApp();
+    await overwriteNightDrive();
+    expect(storage.readJson("presets")[1].state.bpm).toBe(127);
   });
 
   test("is restored in one tap", async () => {

@@ -58,10 +58,10 @@ test("closing the sheet changes nothing", async () => {
   expect(storage.writtenKeys).toEqual([]);
 });
 
-test("typed text is still there after the sheet was dismissed", async () => {
-  await launchApp();
+test("a reopened sheet shows the ramp that is playing, not abandoned text", async () => {
+  await startRamp();
   await selectOption("Trainer");
-  fillField("Start BPM", "60");
+  fillField("Start BPM", "x");
   await pressButton("Close");
   await selectOption("Trainer");
   expect(screen.getByLabelText("Start BPM")).toHaveDisplayValue("60");
@@ -142,4 +142,54 @@ test("stopping at the end returns the screen to stopped", async () => {
   await advancePlayback(200);
   expect(screen.getByTestId("play-button")).toHaveAccessibleName("Play");
   expect(screen.queryByText("Screen stays on")).toBeNull();
+});
+
+describe("a ramp that was stopped part-way", () => {
+  async function stopInSecondStep() {
+    const app = await startRamp({ barsPerStep: 2 });
+    await app.advancePlayback(11_000);
+    await pressButton("Stop");
+    return app;
+  }
+
+  test("keeps the tempo reached on screen", async () => {
+    await stopInSecondStep();
+    expect(
+      screen.getByRole("button", { name: /^100 BPM reached/ }),
+    ).toBeOnTheScreen();
+  });
+
+  test("exits at the tempo reached", async () => {
+    await stopInSecondStep();
+    await pressButton("Exit Trainer");
+    expect(getBpmValue()).toHaveTextContent("100");
+  });
+
+  test("continues from the start of its step", async () => {
+    const { advancePlayback, getClickIntervalsMs } = await stopInSecondStep();
+    await pressButton("Continue");
+    await advancePlayback(5400);
+    expect(getClickIntervalsMs().slice(-9)).toEqual([
+      ...Array(8).fill(600),
+      500,
+    ]);
+  });
+});
+
+test("a ramp that has ended says so, at its end tempo", async () => {
+  const { advancePlayback } = await startRamp({ endBehaviour: "stop" });
+  await advancePlayback(10_000);
+  expect(screen.getByTestId("trainer-banner")).toHaveTextContent(
+    /^120 BPMFinished/,
+  );
+});
+
+test("without decimals, the banner names the next tempo that differs", async () => {
+  const { advancePlayback } = await startRamp({
+    startBpm: 241,
+    endBpm: 250,
+    step: 0.2,
+  });
+  await advancePlayback(200);
+  expect(screen.getByTestId("trainer-banner")).toHaveTextContent(/next 242/);
 });

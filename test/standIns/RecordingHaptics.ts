@@ -1,14 +1,14 @@
-import type { Haptics, PulseKind } from "../../src/core/services/Haptics";
+import type { HapticKind, Haptics } from "../../src/core/services/Haptics";
 
 export class RecordingHaptics implements Haptics {
-  readonly pulses: PulseKind[] = [];
+  readonly pulses: HapticKind[] = [];
   hasMotor = true;
 
   isSupported() {
     return this.hasMotor;
   }
 
-  pulse(kind: PulseKind) {
+  pulse(kind: HapticKind) {
     this.pulses.push(kind);
   }
 }

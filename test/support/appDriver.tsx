@@ -6,8 +6,9 @@ import {
   within,
 } from "@testing-library/react-native";
 
-import { getDifferences } from "../../scripts/bench/statistics";
 import { App } from "../../src/app/App";
+import { createAppStore } from "../../src/app/createAppStore";
+import { getDifferences } from "../../src/core/statistics";
 import { createServices, type TestServices } from "./createServices";
 
 export async function advanceTimers(durationMs = 0) {
@@ -15,10 +16,12 @@ export async function advanceTimers(durationMs = 0) {
 }
 
 export async function renderApp(services: TestServices) {
-  render(<App services={services} />);
+  const store = createAppStore(services);
+  render(<App store={store} />);
   await advanceTimers();
   return {
     ...services,
+    store,
     /** Advances the audio clock. */
     advancePlayback: (durationMs: number) =>
       act(async () => services.clickEngine.advanceClock(durationMs)),

@@ -10,3 +10,8 @@ jest.mocked(AppState.addEventListener).mockImplementation((_type, listener) => {
 export function setAppState(status: AppStateStatus) {
   listeners.forEach((listener) => listener(status));
 }
+
+/** A store never unsubscribes, so the stores of earlier tests would keep listening. */
+export function removeAppStateListeners() {
+  listeners.clear();
+}

@@ -1,6 +1,4 @@
-import { createStore } from "jotai";
-
-import { connectServices } from "../../src/app/connectServices";
+import { createAppStore } from "../../src/app/createAppStore";
 import { createServices, type TestServices } from "./createServices";
 
 export async function flushPromises() {
@@ -10,8 +8,7 @@ export async function flushPromises() {
 /** The app without its screens, which is fast enough for property tests. */
 export async function launchStore(overrides: Partial<TestServices> = {}) {
   const services = { ...createServices(), ...overrides };
-  const store = createStore();
-  const disconnect = connectServices(store, services);
+  const store = createAppStore(services);
   await flushPromises();
-  return { ...services, store, disconnect };
+  return { ...services, store };
 }

@@ -1,10 +1,11 @@
-import "./appState";
-
 import {
   configureReanimatedLogger,
   ReanimatedLogLevel,
   setUpTests,
 } from "react-native-reanimated";
+
+import { removeAppStateListeners } from "./appState";
+import { takeLoggedLines } from "./consoleLog";
 
 setUpTests();
 
@@ -18,14 +19,7 @@ jest.mock(
 
 jest.useFakeTimers();
 
-/** The bottom sheet's scroll view has no native node in tests. */
-const EXPECTED_WARNING = "Couldn't find the scrollable node handle id!";
-
-const consoleSpies = (["error", "warn"] as const).map((level) =>
-  jest.spyOn(console, level).mockImplementation(),
-);
-
 afterEach(() => {
-  const calls = consoleSpies.flatMap((spy) => spy.mock.calls.splice(0));
-  expect(calls.filter(([message]) => message !== EXPECTED_WARNING)).toEqual([]);
+  removeAppStateListeners();
+  expect(takeLoggedLines()).toEqual([]);
 });

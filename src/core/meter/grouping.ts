@@ -1,3 +1,4 @@
+import { BEATS_PER_BAR_RANGE } from "../../models/limits";
 import { sumGroups } from "../../models/Meter";
 import { normalizeInput } from "../input/normalizeInput";
 import {
@@ -24,9 +25,11 @@ export function parseGrouping(
     return rejectInput("Each group needs at least one beat");
   }
   const groupedBeatCount = sumGroups(grouping);
+  const { max } = BEATS_PER_BAR_RANGE;
+  const total = groupedBeatCount > max ? `more than ${max}` : groupedBeatCount;
   return groupedBeatCount === beatCount
     ? acceptInput(grouping)
-    : rejectInput(`Groups add up to ${groupedBeatCount}, not ${beatCount}`);
+    : rejectInput(`Groups add up to ${total}, not ${beatCount}`);
 }
 
 export function formatGrouping(grouping: readonly number[] | null): string {

@@ -1,51 +1,39 @@
 import { dequal } from "dequal";
 
 import type { EngineState } from "../../models/EngineState";
-import { quantizeState } from "../tempo/stateTempo";
+import { quantizeBpm } from "../tempo/bpm";
 
-/** A mode that the preset has no setup for keeps the one that it remembers. */
+/** A preset brings only what its own mode plays. */
 export function mergePresetState(
   current: EngineState,
   saved: EngineState,
 ): EngineState {
+  const { mode, bpm } = saved;
+  if (mode === "poly") {
+    return { ...current, mode, bpm, poly: saved.poly };
+  }
   return {
     ...saved,
-    trainer: saved.trainer ?? current.trainer,
-    poly: saved.poly ?? current.poly,
-    drift: saved.drift ?? current.drift,
+    trainer: mode === "trainer" ? saved.trainer : current.trainer,
+    poly: current.poly,
+    drift: mode === "drift" ? saved.drift : current.drift,
   };
 }
 
-function omitInactiveSetups(state: EngineState): EngineState {
-  return {
-    ...state,
-    trainer: state.mode === "trainer" ? state.trainer : null,
-    poly: state.mode === "poly" ? state.poly : null,
-    drift: state.mode === "drift" ? state.drift : null,
-  };
-}
-
-/** Rounding for `decimalBpm` and the setups of inactive modes are not edits. */
+/** True if loading `saved` would change `current`. */
 export function isStateEdited(
   current: EngineState,
   saved: EngineState,
-  decimalBpm: boolean,
 ): boolean {
-  return !dequal(
-    omitInactiveSetups(current),
-    omitInactiveSetups(quantizeState(saved, decimalBpm)),
-  );
+  return !dequal(current, mergePresetState(current, saved));
 }
 
-/** True while the saved tempo has tenths, plays rounded and has not been changed. */
+/** True if the saved tempo has tenths, and `current` plays it rounded. */
 export function isSavedBpmRounded(
   current: EngineState,
   saved: EngineState,
-  decimalBpm: boolean,
 ): boolean {
-  return (
-    !decimalBpm &&
-    !Number.isInteger(saved.bpm) &&
-    current.bpm === quantizeState(saved, decimalBpm).bpm
-  );
+  // A ramp keeps its tenths in the state, and the engine rounds each step.
+  const expectedBpm = quantizeBpm(saved.bpm, current.mode === "trainer");
+  return !Number.isInteger(saved.bpm) && current.bpm === expectedBpm;
 }

@@ -1,7 +1,7 @@
 export interface Decoded<Value> {
   value: Value;
-  /** True if corrupt data was dropped. Missing fields do not count. */
-  wasRepaired: boolean;
+  /** Tells the user what corrupt data was dropped, if any. Missing fields do not count. */
+  repairMessage: string | null;
 }
 
 export interface StorageCodec<Value> {

@@ -29,15 +29,37 @@ function assignUniqueIds(presets: readonly Preset[]): Preset[] {
   });
 }
 
+/** A record whose start is damaged still has its "state" key. */
+function countRecords(damagedText: string): number {
+  return Math.max(
+    ...['"id":', '"name":', '"state":'].map(
+      (key) => damagedText.split(key).length - 1,
+    ),
+  );
+}
+
+function describeRepair(droppedCount: number): string {
+  if (droppedCount <= 0) {
+    return "Your saved presets were damaged. All that could be read have been kept.";
+  }
+  return droppedCount === 1
+    ? "1 saved preset was damaged and has been removed."
+    : `${droppedCount} saved presets were damaged and have been removed.`;
+}
+
 function decodePresets(text: string): Decoded<readonly Preset[]> {
   const stored = v.safeParse(StoredRecordsSchema, text);
   const records = stored.success ? stored.output : recoverRecords(text);
   const presets = records
     .map((record) => v.safeParse(PresetSchema, record))
     .flatMap((result) => (result.success ? [result.output] : []));
+  const recordCount = stored.success ? records.length : countRecords(text);
+  const isIntact = stored.success && presets.length === recordCount;
   return {
     value: assignUniqueIds(presets),
-    wasRepaired: !stored.success || presets.length < records.length,
+    repairMessage: isIntact
+      ? null
+      : describeRepair(recordCount - presets.length),
   };
 }
 

@@ -27,11 +27,14 @@ function decodeSettings(text: string): Decoded<Settings> {
   const validFields = fields.filter(([key, value]) =>
     v.is(SettingsSchema, { [key]: value }),
   );
+  const isIntact = stored.success && validFields.length === fields.length;
   return {
     value: quantizeSettings(
       v.parse(SettingsSchema, Object.fromEntries(validFields)),
     ),
-    wasRepaired: !stored.success || validFields.length < fields.length,
+    repairMessage: isIntact
+      ? null
+      : "Some saved settings were damaged and have been reset.",
   };
 }
 

@@ -1,7 +1,7 @@
 import { useAtomValue } from "jotai";
 import { StyleSheet } from "react-native";
 
-import { displayedDriftRunAtom } from "../../../atoms/beatAtoms";
+import { displayedDriftRunAtom } from "../../../atoms/driftAtoms";
 import { isStoppedAtom } from "../../../atoms/playbackAtoms";
 import type { Drift } from "../../../models/Drift";
 import { Card } from "../../../ui/Card";

@@ -1,7 +1,7 @@
 import { useAtomValue, useSetAtom } from "jotai";
 import { StyleSheet, View } from "react-native";
 
-import { isScreenHeldAtom } from "../../../atoms/deviceAtoms";
+import { isWakeLockHeldAtom } from "../../../atoms/deviceAtoms";
 import {
   isStoppedAtom,
   togglePlaybackAtom,
@@ -15,7 +15,7 @@ import { TapButton } from "../../tempo/components/TapButton";
 
 export function Transport() {
   const isStopped = useAtomValue(isStoppedAtom);
-  const isScreenHeld = useAtomValue(isScreenHeldAtom);
+  const isWakeLockHeld = useAtomValue(isWakeLockHeldAtom);
   const togglePlayback = useSetAtom(togglePlaybackAtom);
   return (
     <View>
@@ -30,7 +30,7 @@ export function Transport() {
         />
       </View>
       <View style={styles.status}>
-        {isScreenHeld && (
+        {isWakeLockHeld && (
           <>
             <Icon source="cellphone-check" size={14} />
             <Text

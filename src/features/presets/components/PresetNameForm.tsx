@@ -1,7 +1,8 @@
 import { useAtomValue } from "jotai";
 import { useState } from "react";
 
-import { retainedPresetsAtom } from "../../../atoms/presetEditAtoms";
+import { presetsAtom } from "../../../atoms/currentPresetAtoms";
+import { deletedPresetsAtom } from "../../../atoms/presetDeletionAtoms";
 import { parsePresetName } from "../../../core/presets/presetName";
 import { Button } from "../../../ui/Button";
 import { TextField } from "../../../ui/TextField";
@@ -21,7 +22,8 @@ export function PresetNameForm({
   onChangeText,
   onSubmit,
 }: PresetNameFormProps) {
-  const retainedPresets = useAtomValue(retainedPresetsAtom);
+  const presets = useAtomValue(presetsAtom);
+  const deletedPresets = useAtomValue(deletedPresetsAtom);
   const inputRef = useSheetAutoFocus();
   const [error, setError] = useState<string>();
 
@@ -31,10 +33,11 @@ export function PresetNameForm({
   }
 
   function submitForm() {
-    const takenNames = retainedPresets
+    const takenNames = presets
       .filter(({ id }) => id !== presetId)
       .map(({ name }) => name);
-    const name = parsePresetName(text, takenNames);
+    const deletedNames = deletedPresets.map(({ name }) => name);
+    const name = parsePresetName(text, takenNames, deletedNames);
     setError(name.message);
     if (name.isValid) {
       onSubmit(name.value);

@@ -26,12 +26,12 @@ export function TempoReadout({ width, onPress }: TempoReadoutProps) {
   const bpm = useAtomValue(displayedBpmAtom);
   const padTenths = useAtomValue(decimalBpmAtom);
   const isLocked = useAtomValue(isTempoLockedAtom);
-  const caption = useTempoCaption();
+  const captionLines = useTempoCaption();
   const bpmText = formatBpm(bpm, { padTenths });
   const [whole, tenths] = bpmText.split(".");
   return (
     <Touchable
-      aria-label={`${bpmText} ${caption}, ${isLocked ? "edit ramp" : "type a tempo"}`}
+      aria-label={`${bpmText} ${captionLines[0]}, ${isLocked ? "edit ramp" : "type a tempo"}`}
       onPress={onPress}
       style={[styles.readout, { width }]}
     >
@@ -56,19 +56,22 @@ export function TempoReadout({ width, onPress }: TempoReadoutProps) {
           </Text>
         )}
       </Text>
-      <Text
-        color="onSurfaceVariant"
-        centered
-        allowFontScaling={false}
-        style={{
-          fontSize: clampToRange(
-            width * CAPTION_FONT_RATIO,
-            CAPTION_FONT_SIZE_RANGE,
-          ),
-        }}
-      >
-        {caption}
-      </Text>
+      {captionLines.map((line, index) => (
+        <Text
+          key={index}
+          color="onSurfaceVariant"
+          centered
+          allowFontScaling={false}
+          style={{
+            fontSize: clampToRange(
+              width * CAPTION_FONT_RATIO,
+              CAPTION_FONT_SIZE_RANGE,
+            ),
+          }}
+        >
+          {line}
+        </Text>
+      ))}
     </Touchable>
   );
 }

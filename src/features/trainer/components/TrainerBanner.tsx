@@ -1,8 +1,12 @@
-import { atom, useAtomValue, useSetAtom } from "jotai";
+import { useAtomValue, useSetAtom } from "jotai";
 import { StyleSheet } from "react-native";
 
-import { rampBeatAtom } from "../../../atoms/beatAtoms";
-import { selectModeAtom } from "../../../atoms/modeAtoms";
+import { continueRampAtom, selectModeAtom } from "../../../atoms/modeAtoms";
+import { isStoppedAtom } from "../../../atoms/playbackAtoms";
+import {
+  displayedRampProgressAtom,
+  type RampProgress,
+} from "../../../atoms/rampAtoms";
 import { decimalBpmAtom } from "../../../atoms/settingsAtoms";
 import { displayedBpmAtom } from "../../../atoms/tempoAtoms";
 import { formatBpm, quantizeBpm } from "../../../core/tempo/bpm";
@@ -12,14 +16,21 @@ import { Card } from "../../../ui/Card";
 import { IconButton } from "../../../ui/IconButton";
 import { spacing } from "../../../ui/spacing";
 import { Text } from "../../../ui/Text";
+import { TextButton } from "../../../ui/TextButton";
 import { Touchable } from "../../../ui/Touchable";
 
 const END_LABELS = { hold: "holding", stop: "then stops" };
 
-const barInStepAtom = atom(
-  (get) => get(rampBeatAtom)?.trainer?.barInStep ?? null,
-);
-const nextBpmAtom = atom((get) => get(rampBeatAtom)?.trainer?.nextBpm ?? null);
+function describeRunningRamp(
+  trainer: Trainer,
+  { barInStep, nextBpm }: RampProgress,
+): string {
+  const nextStep =
+    nextBpm === null
+      ? END_LABELS[trainer.endBehaviour]
+      : `next ${formatBpm(nextBpm)}`;
+  return `Bar ${barInStep} of ${trainer.barsPerStep} · ${nextStep}`;
+}
 
 interface TrainerBannerProps {
   trainer: Trainer;
@@ -29,20 +40,25 @@ interface TrainerBannerProps {
 export function TrainerBanner({ trainer, onEdit }: TrainerBannerProps) {
   const bpm = useAtomValue(displayedBpmAtom);
   const decimalBpm = useAtomValue(decimalBpmAtom);
-  const barInStep = useAtomValue(barInStepAtom);
-  const nextBpm = useAtomValue(nextBpmAtom);
+  const progress = useAtomValue(displayedRampProgressAtom);
+  const isStopped = useAtomValue(isStoppedAtom);
   const selectMode = useSetAtom(selectModeAtom);
-
+  const continueRamp = useSetAtom(continueRampAtom);
+  const startBpm = quantizeBpm(trainer.startBpm, decimalBpm);
   const endBpm = quantizeBpm(trainer.endBpm, decimalBpm);
-  const progress = getRampProgress(
-    quantizeBpm(trainer.startBpm, decimalBpm),
-    endBpm,
-    bpm,
-  );
-  const nextStep =
-    nextBpm === null
-      ? END_LABELS[trainer.endBehaviour]
-      : `next ${formatBpm(nextBpm)}`;
+  const percent = 100 * getRampProgress(startBpm, endBpm, bpm);
+
+  function describeStatus() {
+    if (!progress) {
+      return describeStep(trainer);
+    }
+    if (!isStopped) {
+      return describeRunningRamp(trainer, progress);
+    }
+    const restart = `Play restarts at ${formatBpm(startBpm)}`;
+    return progress.isFinished ? `Finished · ${restart}` : restart;
+  }
+
   return (
     <Card testID="trainer-banner" style={styles.banner}>
       <Touchable
@@ -51,20 +67,22 @@ export function TrainerBanner({ trainer, onEdit }: TrainerBannerProps) {
         style={styles.details}
       >
         <Text variant="title" tabular>
-          {formatBpm(bpm)} → {formatBpm(endBpm)} BPM
+          {bpm !== endBpm && `${formatBpm(bpm)} → `}
+          {formatBpm(endBpm)} BPM
         </Text>
         <Text variant="caption" color="onSurfaceVariant" tabular>
-          {barInStep === null
-            ? describeStep(trainer)
-            : `Bar ${barInStep} of ${trainer.barsPerStep} · ${nextStep}`}
+          {describeStatus()}
         </Text>
         <Card color="outlineVariant" style={styles.progressTrack}>
           <Card
             color="primary"
-            style={[styles.progress, { width: `${progress * 100}%` }]}
+            style={[styles.progress, { width: `${percent}%` }]}
           />
         </Card>
       </Touchable>
+      {isStopped && progress && !progress.isFinished && (
+        <TextButton label="Continue" onPress={continueRamp} />
+      )}
       <IconButton
         icon="close"
         label="Exit Trainer"
@@ -80,7 +98,7 @@ const styles = StyleSheet.create({
     flex: 1,
     gap: spacing.xxs,
     paddingStart: spacing.lg,
-    paddingVertical: spacing.md,
+    paddingVertical: spacing.sm,
   },
   progressTrack: { marginTop: spacing.xs, overflow: "hidden" },
   progress: { height: 4 },

@@ -1,35 +1,23 @@
-import { atom, useAtom } from "jotai";
+import { useAtomValue } from "jotai";
+import { useState } from "react";
 
 import { engineStateAtom } from "../../../atoms/settingsAtoms";
 import {
   formatTrainerForm,
   type TrainerFormValues,
 } from "../../../core/trainer/trainerForm";
-import type { EngineState } from "../../../models/EngineState";
 import { createDefaultTrainer } from "../../../models/Trainer";
 
-const draftAtom = atom<{
-  baseState: EngineState;
-  values: TrainerFormValues;
-} | null>(null);
-
-const valuesAtom = atom(
-  (get): TrainerFormValues => {
-    const state = get(engineStateAtom);
-    const draft = get(draftAtom);
-    return draft?.baseState === state
-      ? draft.values
-      : formatTrainerForm(state.trainer ?? createDefaultTrainer(state.bpm));
-  },
-  (get, set, changes: Partial<TrainerFormValues>) => {
-    set(draftAtom, {
-      baseState: get(engineStateAtom),
-      values: { ...get(valuesAtom), ...changes },
-    });
-  },
-);
-
-/** Typed text outlives a dismissed sheet, until the setup that it was based on changes. */
+/** Starts from the remembered ramp each time the sheet opens. */
 export function useTrainerDraft() {
-  return useAtom(valuesAtom);
+  const { trainer, bpm } = useAtomValue(engineStateAtom);
+  const [values, setValues] = useState(() =>
+    formatTrainerForm(trainer ?? createDefaultTrainer(bpm)),
+  );
+
+  function editValues(changes: Partial<TrainerFormValues>) {
+    setValues((previous) => ({ ...previous, ...changes }));
+  }
+
+  return [values, editValues] as const;
 }
