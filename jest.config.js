@@ -14,6 +14,8 @@ module.exports = {
       displayName: "logic",
       roots: ["<rootDir>/test"],
       testMatch: ["**/*.test.ts"],
+      transform: { "\\.(m?js|ts)$": "babel-jest" },
+      transformIgnorePatterns: ["node_modules/(?!d3-random)"],
       testPathIgnorePatterns: ["<rootDir>/test/app/"],
       setupFilesAfterEnv: ["<rootDir>/test/support/seedPropertyTests.ts"],
     },

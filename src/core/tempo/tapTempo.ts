@@ -1,7 +1,7 @@
 import { MS_PER_MINUTE } from "./bpm";
 
 const MAX_TAP_COUNT = 8;
-const DEBOUNCE_MS = 100;
+export const DEBOUNCE_MS = 100;
 const RESET_TIMEOUT_MS = 2000;
 
 /** Returns `tapTimesMs` itself if the tap is a bounce. */
