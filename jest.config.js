@@ -14,6 +14,8 @@ module.exports = {
       displayName: "logic",
       roots: ["<rootDir>/test"],
       testMatch: ["**/*.test.ts"],
+      // Global lookups are slow inside the sandbox.
+      sandboxInjectedGlobals: ["Math"],
       transform: { "\\.(m?js|ts)$": "babel-jest" },
       transformIgnorePatterns: ["node_modules/(?!d3-random)"],
       testPathIgnorePatterns: ["<rootDir>/test/app/"],

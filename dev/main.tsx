@@ -15,6 +15,16 @@ const services: Services = {
   storage: createAsyncStorage("tactwell"),
 };
 
-createRoot(document.getElementById("root") as HTMLElement).render(
-  <App store={createAppStore(services)} />,
-);
+function renderApp(): Promise<never> {
+  const root = createRoot(document.getElementById("root") as HTMLElement);
+  root.render(<App store={createAppStore(services)} />);
+  return new Promise(() => {});
+}
+
+// Two tabs would overwrite each other's presets, so the newest takes over.
+navigator.locks
+  .request("tactwell", { steal: true }, renderApp)
+  .catch((error: Error) => {
+    if (error.name !== "AbortError") throw error;
+    location.replace("/inactive.html");
+  });

@@ -23,3 +23,14 @@ body {
   height: 100dvh;
   overflow: hidden;
 }
+
+/* The app draws a text field's focus itself. */
+input {
+  outline: none;
+}
+
+.inactive {
+  margin: 40dvh 24px 0;
+  font-family: "Inter-Regular";
+  text-align: center;
+}

@@ -67,6 +67,9 @@ export default defineConfig(({ mode }) => ({
     emptyOutDir: true,
     chunkSizeWarningLimit: 3000,
     rolldownOptions: {
+      input: ["index.html", "inactive.html"].map(
+        (name) => `${import.meta.dirname}/${name}`,
+      ),
       checks: { moduleLevelDirective: false, bundlerTimings: false },
     },
   },

@@ -15,6 +15,12 @@ async function fetchWasmBytes(): Promise<ArrayBuffer> {
 
 /** `resume` stays pending for as long as the browser withholds the output. */
 function resumeContext(context: AudioContext): Promise<void> {
+  // Play acts on touch-down, and the browser allows a page's first sound only from a release.
+  addEventListener(
+    "pointerup",
+    () => context.state === "suspended" && void context.resume(),
+    { once: true },
+  );
   return new Promise((resolve, reject) => {
     const timer = setTimeout(() => {
       reject(

@@ -9,6 +9,7 @@ import {
 import { stopPlaybackAtom } from "../atoms/playbackAtoms";
 import { isStorageLoadingAtom } from "../atoms/storageAtoms";
 import { AppNavigator } from "../navigation/AppNavigator";
+import { TapShieldArea } from "../ui/TapShield";
 import { ThemeProvider } from "../ui/ThemeProvider";
 import type { AppStore } from "./createAppStore";
 import { ErrorScreen } from "./ErrorScreen";
@@ -34,7 +35,9 @@ export function App({ store }: AppProps) {
               FallbackComponent={ErrorScreen}
               onError={() => store.set(stopPlaybackAtom)}
             >
-              <AppNavigator />
+              <TapShieldArea>
+                <AppNavigator />
+              </TapShieldArea>
             </ErrorBoundary>
           </ThemeProvider>
         </SafeAreaProvider>

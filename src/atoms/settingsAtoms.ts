@@ -29,3 +29,5 @@ export const countInAtom = createSettingAtom("countIn");
 export const volumePercentAtom = createSettingAtom("volumePercent");
 export const engineStateAtom = createSettingAtom("lastState");
 export const currentPresetIdAtom = createSettingAtom("currentPresetId");
+
+export const isMutedAtom = atom((get) => get(volumePercentAtom) === 0);

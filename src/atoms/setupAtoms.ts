@@ -3,8 +3,9 @@ import { atom } from "jotai";
 import { cycleAccent } from "../core/meter/accents";
 import type { Drift } from "../models/Drift";
 import type { EngineState, Mode } from "../models/EngineState";
+import { clampToRange, PULSE_COUNT_RANGE } from "../models/limits";
 import { type Meter, resizeAccents } from "../models/Meter";
-import type { Poly } from "../models/Poly";
+import type { Poly, Voice } from "../models/Poly";
 import { engineStateAtom } from "./settingsAtoms";
 
 function selectField<Key extends keyof EngineState>(key: Key) {
@@ -59,6 +60,18 @@ export const editPolyAtom = atom(null, (get, set, changes: Partial<Poly>) => {
   const poly = get(activePolyAtom);
   set(editSetupAtom, { poly: poly && { ...poly, ...changes } });
 });
+
+export const shiftPulseCountAtom = atom(
+  null,
+  (get, set, voice: Voice, delta: number) => {
+    const poly = get(activePolyAtom);
+    if (poly) {
+      set(editPolyAtom, {
+        [voice]: clampToRange(poly[voice] + delta, PULSE_COUNT_RANGE),
+      });
+    }
+  },
+);
 
 export const editDriftAtom = atom(
   null,

@@ -3,12 +3,14 @@ import { StyleSheet } from "react-native";
 import { Icon, type IconName } from "./Icon";
 import { radius, sizes, spacing } from "./spacing";
 import { Text } from "./Text";
+import { MAX_COMPACT_FONT_SCALE } from "./theme";
 import { useTheme } from "./ThemeProvider";
 import { Touchable, type TouchableProps } from "./Touchable";
 
 const VARIANT_COLORS = {
   filled: { container: "primary", content: "onPrimary" },
-  tonal: { container: "surfaceHigh", content: "onSurface" },
+  tonal: { container: "primaryContainer", content: "onPrimaryContainer" },
+  neutral: { container: "surfaceHigh", content: "onSurface" },
 } as const;
 
 interface ButtonProps extends TouchableProps {
@@ -33,7 +35,12 @@ export function Button({
       style={[styles.button, { backgroundColor: colors[container] }, style]}
     >
       {icon && <Icon source={icon} color={content} />}
-      <Text variant="button" color={content} centered>
+      <Text
+        variant="button"
+        color={content}
+        centered
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      >
         {label}
       </Text>
     </Touchable>
@@ -47,7 +54,7 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     gap: spacing.sm,
     minHeight: sizes.button,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     borderRadius: radius.sheet,
   },

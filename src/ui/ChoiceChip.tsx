@@ -6,6 +6,7 @@ import { ChipGrid } from "./ChipGrid";
 import { Icon, type IconSource } from "./Icon";
 import { ListButton } from "./ListButton";
 import { Sheet } from "./Sheet";
+import { SheetBody } from "./SheetBody";
 
 export interface Choice<Value> {
   value: Value;
@@ -54,31 +55,33 @@ export function ChoiceChip<Value extends string | number>({
         onPress={() => setIsOpen(true)}
       />
       <Sheet title={title} isOpen={isOpen} onClose={() => setIsOpen(false)}>
-        {layout === "grid" ? (
-          <ChipGrid
-            label={title}
-            choices={choices}
-            selectedTitle={selectedTitle}
-            onSelect={selectValue}
-          />
-        ) : (
-          <View role="radiogroup" aria-label={title}>
-            {choices.map(({ value, ...choice }) => (
-              <ListButton
-                key={value}
-                {...choice}
-                role="radio"
-                aria-checked={value === selectedValue}
-                trailing={
-                  value === selectedValue && (
-                    <Icon source="check" color="primary" />
-                  )
-                }
-                onPress={() => selectValue(value)}
-              />
-            ))}
-          </View>
-        )}
+        <SheetBody>
+          {layout === "grid" ? (
+            <ChipGrid
+              label={title}
+              choices={choices}
+              selectedTitle={selectedTitle}
+              onSelect={selectValue}
+            />
+          ) : (
+            <View role="radiogroup" aria-label={title}>
+              {choices.map(({ value, ...choice }) => (
+                <ListButton
+                  key={value}
+                  {...choice}
+                  role="radio"
+                  aria-checked={value === selectedValue}
+                  trailing={
+                    value === selectedValue && (
+                      <Icon source="check" color="primary" />
+                    )
+                  }
+                  onPress={() => selectValue(value)}
+                />
+              ))}
+            </View>
+          )}
+        </SheetBody>
       </Sheet>
     </>
   );

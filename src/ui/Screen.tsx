@@ -1,54 +1,34 @@
-import { useNavigation } from "@react-navigation/native";
+import { useHeaderHeight } from "@react-navigation/elements";
 import type { ReactNode } from "react";
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-} from "react-native";
+import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
-import { IconButton } from "./IconButton";
 import { NoticeBar } from "./NoticeBar";
+import { ScrollArea } from "./ScrollArea";
 import { sizes, spacing } from "./spacing";
-import { Text } from "./Text";
+
+const EDGES_BELOW_HEADER = ["left", "right", "bottom"] as const;
 
 interface ScreenProps {
-  title: string;
   /** Pass false if `children` is a list that scrolls itself. */
   scrollable?: boolean;
   footer?: ReactNode;
   children: ReactNode;
 }
 
-export function Screen({
-  title,
-  scrollable = true,
-  footer,
-  children,
-}: ScreenProps) {
-  const navigation = useNavigation();
+/** The body of a screen that has the navigator's header. */
+export function Screen({ scrollable = true, footer, children }: ScreenProps) {
+  const headerHeight = useHeaderHeight();
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-      <SafeAreaView style={styles.fill}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={headerHeight}
+      style={styles.fill}
+    >
+      <SafeAreaView edges={EDGES_BELOW_HEADER} style={styles.fill}>
         <View role="main" style={styles.column}>
-          <View style={styles.header}>
-            <IconButton
-              icon="arrow-left"
-              label="Back"
-              onPress={() => navigation.goBack()}
-            />
-            <Text role="heading" variant="headline">
-              {title}
-            </Text>
-          </View>
           {scrollable ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}
-            >
-              {children}
-            </ScrollView>
+            <ScrollArea contentStyle={styles.content}>{children}</ScrollArea>
           ) : (
             children
           )}
@@ -69,12 +49,6 @@ const styles = StyleSheet.create({
     alignSelf: "center",
     width: "100%",
     maxWidth: sizes.maxContentWidth,
-  },
-  header: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.xs,
-    padding: spacing.xs,
   },
   content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
   footer: {

@@ -11,6 +11,7 @@ interface SegmentedControlProps<Value> {
   values: readonly Value[];
   selectedValue: Value;
   getLabel: (value: Value) => string;
+  getTestId?: (value: Value) => string;
   onSelect: (value: Value) => void;
   trackColor?: ColorRole;
 }
@@ -20,6 +21,7 @@ export function SegmentedControl<Value extends string | number>({
   values,
   selectedValue,
   getLabel,
+  getTestId,
   onSelect,
   trackColor = "surface",
 }: SegmentedControlProps<Value>) {
@@ -35,6 +37,7 @@ export function SegmentedControl<Value extends string | number>({
         return (
           <Touchable
             key={value}
+            testID={getTestId?.(value)}
             role="radio"
             aria-checked={isSelected}
             onPress={() => onSelect(value)}

@@ -2,6 +2,7 @@ import { KeyboardAvoidingView, Modal, StyleSheet } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
 import { SheetPanel, type SheetPanelProps } from "./SheetPanel";
+import { TapShieldArea } from "./TapShield";
 
 interface SheetProps extends SheetPanelProps {
   isOpen: boolean;
@@ -31,7 +32,9 @@ export function Sheet({ isOpen, ...panelProps }: SheetProps) {
         onAccessibilityEscape={panelProps.onClose}
         style={styles.fill}
       >
-        <SheetPanel {...panelProps} />
+        <TapShieldArea>
+          <SheetPanel {...panelProps} />
+        </TapShieldArea>
       </KeyboardAvoidingView>
     </Modal>
   );

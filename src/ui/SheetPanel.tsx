@@ -1,47 +1,54 @@
 import BottomSheet, {
-  BottomSheetBackdrop,
-  type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
-  BottomSheetScrollView,
+  BottomSheetView,
 } from "@gorhom/bottom-sheet";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useContext, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Card } from "./Card";
 import { IconButton } from "./IconButton";
+import { SheetContext } from "./SheetContext";
 import { radius, sizes, spacing } from "./spacing";
 import { Text } from "./Text";
+import { MAX_COMPACT_FONT_SCALE, SCRIM_COLOR } from "./theme";
+import { Touchable } from "./Touchable";
 import { useLayoutSize } from "./useLayoutSize";
-import { SheetOpenedContext } from "./useSheetAutoFocus";
 
 const SLIDE_ANIMATION = { duration: 220 };
+const HEADER_HEIGHT = 60;
 
 export interface SheetPanelProps {
   title: string;
   onClose: () => void;
+  /** Its part that can overflow belongs in a `SheetBody`. */
   children: ReactNode;
-}
-
-function Backdrop(props: BottomSheetBackdropProps) {
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      accessibilityLabel="Close sheet"
-      accessibilityHint="Returns to the screen behind it"
-    />
-  );
 }
 
 function Background({ style }: BottomSheetBackgroundProps) {
   return <Card color="sheet" style={[style, styles.background]} />;
 }
 
-function Handle() {
-  return <Card color="outline" style={styles.handle} />;
+function Header() {
+  const { title, onClose } = useContext(SheetContext);
+  return (
+    <View style={styles.header}>
+      <Card color="outline" style={styles.grabber} />
+      <View style={styles.titleRow}>
+        <Text
+          role="heading"
+          variant="headline"
+          numberOfLines={1}
+          ellipsizeMode="middle"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
+          {title}
+        </Text>
+        <IconButton icon="close" label="Close" onPress={onClose} />
+      </View>
+    </View>
+  );
 }
 
 export function SheetPanel({ title, onClose, children }: SheetPanelProps) {
@@ -55,61 +62,62 @@ export function SheetPanel({ title, onClose, children }: SheetPanelProps) {
     insets.right,
     (width - sizes.maxContentWidth) / 2,
   );
+  const contentLayout = {
+    // Not `topInset`: the library ignores a move to position 0, which the keyboard can cause.
+    maxHeight: height - insets.top - spacing.sm - HEADER_HEIGHT,
+    paddingBottom: Math.max(insets.bottom + spacing.xs, spacing.lg),
+  };
   return (
     <GestureHandlerRootView onLayout={handleLayout}>
-      <BottomSheet
-        // By default the sheet is one accessibility element, which hides its controls.
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        animationConfigs={SLIDE_ANIMATION}
-        backdropComponent={Backdrop}
-        backgroundComponent={Background}
-        handleComponent={Handle}
-        enablePanDownToClose
-        // Not `topInset`: the library ignores a move to position 0, which the keyboard can cause.
-        maxDynamicContentSize={height - insets.top - spacing.sm}
-        onChange={() => setHasOpened(true)}
-        onClose={onClose}
-        style={{ marginHorizontal }}
-      >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View style={styles.header}>
-            <Text role="heading" variant="headline">
-              {title}
-            </Text>
-            <IconButton icon="close" label="Close" onPress={onClose} />
-          </View>
-          <View
-            style={[
-              styles.content,
-              { paddingBottom: insets.bottom + spacing.lg },
-            ]}
+      {/* The library's backdrop works only once the sheet has slid in, and only by touch. */}
+      <Touchable
+        aria-label="Close sheet"
+        onPress={onClose}
+        style={styles.backdrop}
+      />
+      <SheetContext value={{ title, hasOpened, onClose }}>
+        <BottomSheet
+          // By default the sheet is one accessibility element, which hides its controls.
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          animationConfigs={SLIDE_ANIMATION}
+          backgroundComponent={Background}
+          handleComponent={Header}
+          // Only the header drags, so that no tap or slide in the content moves the sheet.
+          enableContentPanningGesture={false}
+          enablePanDownToClose
+          onChange={() => setHasOpened(true)}
+          onClose={onClose}
+          style={{ marginHorizontal }}
+        >
+          <BottomSheetView
+            testID="sheet-content"
+            style={[styles.content, contentLayout]}
           >
-            <SheetOpenedContext value={hasOpened}>
-              {children}
-            </SheetOpenedContext>
-          </View>
-        </BottomSheetScrollView>
-      </BottomSheet>
+            {children}
+          </BottomSheetView>
+        </BottomSheet>
+      </SheetContext>
     </GestureHandlerRootView>
   );
 }
 
 const styles = StyleSheet.create({
+  backdrop: { position: "absolute", inset: 0, backgroundColor: SCRIM_COLOR },
   background: {
-    pointerEvents: "none",
     borderRadius: 0,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },
-  handle: { alignSelf: "center", width: 32, height: 4, marginTop: spacing.sm },
-  header: {
+  header: { justifyContent: "flex-end", height: HEADER_HEIGHT },
+  grabber: { alignSelf: "center", width: 32, height: 4 },
+  titleRow: {
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "space-between",
-    padding: spacing.xs,
     paddingStart: spacing.lg,
+    paddingEnd: spacing.xs,
   },
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 });

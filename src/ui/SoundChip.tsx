@@ -1,35 +1,28 @@
+import { useAtomValue } from "jotai";
+import { useState } from "react";
+
+import { isMutedAtom } from "../atoms/settingsAtoms";
 import { SOUND_LABELS } from "../core/labels";
-import { type Sound, SOUNDS } from "../models/Sound";
-import { ChoiceChip } from "./ChoiceChip";
+import { Chip } from "./Chip";
+import { Sheet } from "./Sheet";
+import { SoundForm, type SoundFormProps } from "./SoundForm";
 
-const CAPTIONS: Record<Sound, string> = {
-  click: "Short and crisp",
-  wood: "A struck block",
-  classic: "A mechanical metronome",
-  rim: "A side-stick with no pitch",
-  bit8: "A square-wave blip",
-};
-
-const CHOICES = SOUNDS.map((value) => ({
-  value,
-  title: SOUND_LABELS[value],
-  caption: CAPTIONS[value],
-}));
-
-interface SoundChipProps {
-  title: string;
-  sound: Sound;
-  onSelect: (sound: Sound) => void;
-}
-
-export function SoundChip({ title, sound, onSelect }: SoundChipProps) {
+export function SoundChip(props: Omit<SoundFormProps, "onDone">) {
+  const isMuted = useAtomValue(isMutedAtom);
+  const [isOpen, setIsOpen] = useState(false);
+  const closeSheet = () => setIsOpen(false);
+  const label = SOUND_LABELS[props.sound];
   return (
-    <ChoiceChip
-      title={title}
-      icon="volume-high"
-      choices={CHOICES}
-      selectedValue={sound}
-      onSelect={onSelect}
-    />
+    <>
+      <Chip
+        icon={isMuted ? "volume-off" : "volume-high"}
+        label={label}
+        aria-label={`${props.title}, ${label}`}
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet title={props.title} isOpen={isOpen} onClose={closeSheet}>
+        <SoundForm {...props} onDone={closeSheet} />
+      </Sheet>
+    </>
   );
 }

@@ -2,16 +2,12 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { clampToRange, type Range } from "../models/limits";
+import { Adjustable } from "./Adjustable";
 import { IconButton } from "./IconButton";
 import { sizes } from "./spacing";
 import { Text } from "./Text";
 import { MAX_COMPACT_FONT_SCALE } from "./theme";
 import { useRepeatPress } from "./useRepeatPress";
-
-const ADJUST_ACTIONS = [
-  { name: "increment", label: "Increase" },
-  { name: "decrement", label: "Decrease" },
-];
 
 interface StepperProps {
   label: string;
@@ -44,29 +40,25 @@ export function Stepper({
         style={styles.button}
         {...decreaseProps}
       />
-      <View
-        accessible
-        role="slider"
-        aria-label={label}
-        aria-valuemin={range.min}
-        aria-valuemax={range.max}
-        aria-valuenow={value}
-        aria-valuetext={valueText}
-        accessibilityActions={ADJUST_ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) =>
-          shiftValue(nativeEvent.actionName === "increment" ? 1 : -1)
-        }
+      <Adjustable
+        label={label}
+        value={value}
+        valueText={valueText}
+        range={range}
+        onAdjust={shiftValue}
         style={styles.value}
       >
-        <View style={styles.background}>{background}</View>
-        <Text
-          variant="title"
-          tabular
-          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-        >
-          {valueText}
-        </Text>
-      </View>
+        {background}
+        <View style={styles.label}>
+          <Text
+            variant="title"
+            tabular
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
+            {valueText}
+          </Text>
+        </View>
+      </Adjustable>
       <IconButton
         icon="plus"
         label={`Increase ${label}`}
@@ -84,11 +76,12 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
   },
   button: { flexShrink: 1 },
-  value: {
+  value: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget },
+  label: {
+    position: "absolute",
+    inset: 0,
     alignItems: "center",
     justifyContent: "center",
-    minWidth: sizes.touchTarget,
-    height: sizes.touchTarget,
+    pointerEvents: "none",
   },
-  background: { position: "absolute" },
 });

@@ -1,8 +1,7 @@
-import { StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet, Switch } from "react-native";
 
-import { ListButton } from "./ListButton";
-import type { ListRowProps } from "./ListRow";
-import { radius, spacing } from "./spacing";
+import { ListRow, type ListRowProps } from "./ListRow";
+import { Row } from "./Row";
 import { useTheme } from "./ThemeProvider";
 
 interface SwitchRowProps extends Omit<ListRowProps, "trailing"> {
@@ -11,48 +10,42 @@ interface SwitchRowProps extends Omit<ListRowProps, "trailing"> {
   testID: string;
 }
 
-export function SwitchRow({ value, onChange, ...props }: SwitchRowProps) {
+export function SwitchRow({
+  value,
+  onChange,
+  testID,
+  ...rowProps
+}: SwitchRowProps) {
   const { colors } = useTheme();
-  const trackColors = value
-    ? { backgroundColor: colors.primary, borderColor: colors.primary }
-    : { backgroundColor: colors.surfaceHigh, borderColor: colors.outline };
-  const thumbStyle = value
-    ? [styles.thumbOn, { backgroundColor: colors.onPrimary }]
-    : [styles.thumbOff, { backgroundColor: colors.outline }];
   return (
-    <ListButton
-      {...props}
-      role="switch"
-      aria-checked={value}
-      onPress={() => onChange(!value)}
-      trailing={
-        <View style={[styles.track, trackColors]}>
-          <View style={thumbStyle} />
-        </View>
-      }
-    />
+    <Row>
+      {/* Screen readers and keyboards use the switch itself. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => onChange(!value)}
+        style={styles.label}
+      >
+        <ListRow {...rowProps} />
+      </Pressable>
+      <Switch
+        testID={testID}
+        accessibilityLabel={rowProps.title}
+        value={value}
+        onValueChange={onChange}
+        trackColor={{
+          false: colors.outlineVariant,
+          true: colors.primaryContainer,
+        }}
+        ios_backgroundColor={colors.outlineVariant}
+        thumbColor={value ? colors.primary : colors.outline}
+        style={styles.control}
+      />
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  track: {
-    justifyContent: "center",
-    width: 52,
-    height: 32,
-    paddingHorizontal: spacing.xxs,
-    borderWidth: 2,
-    borderRadius: radius.full,
-  },
-  thumbOn: {
-    alignSelf: "flex-end",
-    width: 24,
-    height: 24,
-    borderRadius: radius.full,
-  },
-  thumbOff: {
-    marginStart: spacing.xs,
-    width: 16,
-    height: 16,
-    borderRadius: radius.full,
-  },
+  control: { alignSelf: "center" },
+  label: { flex: 1 },
 });

@@ -13,10 +13,11 @@ import { radius, spacing } from "./spacing";
 import { Text } from "./Text";
 import { type ColorRole, typography } from "./theme";
 import { useTheme } from "./ThemeProvider";
+import { useScrollIntoView } from "./useScrollIntoView";
 
 interface TextFieldProps extends Omit<
   TextInputProps,
-  "style" | "onFocus" | "onBlur"
+  "style" | "onFocus" | "onBlur" | "onChange"
 > {
   label: string;
   error?: string;
@@ -30,14 +31,22 @@ function getBorderColor(hasError: boolean, isFocused: boolean): ColorRole {
   return isFocused ? "primary" : "outline";
 }
 
-export function TextField({ label, error, ref, ...props }: TextFieldProps) {
+export function TextField({
+  label,
+  error,
+  ref,
+  selectTextOnFocus,
+  ...props
+}: TextFieldProps) {
   const { colors } = useTheme();
   const defaultRef = useRef<TextInputInstance>(null);
   const inputRef = ref ?? defaultRef;
   const [isFocused, setIsFocused] = useState(false);
+  const [hasTyped, setHasTyped] = useState(false);
+  const fieldRef = useScrollIntoView(isFocused);
   const borderColor = colors[getBorderColor(error !== undefined, isFocused)];
   return (
-    <View style={styles.field}>
+    <View ref={fieldRef} style={styles.field}>
       <Pressable
         accessible={false}
         tabIndex={-1}
@@ -57,7 +66,13 @@ export function TextField({ label, error, ref, ...props }: TextFieldProps) {
           cursorColor={colors.primary}
           disableFullscreenUI
           onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
+          onBlur={() => {
+            setIsFocused(false);
+            setHasTyped(false);
+          }}
+          onChange={() => setHasTyped(true)}
+          // Android selects again at the next layout, which typing can cause.
+          selectTextOnFocus={selectTextOnFocus && !hasTyped}
           {...props}
           style={[styles.input, { color: colors.onSurface }]}
         />
@@ -80,7 +95,5 @@ const styles = StyleSheet.create({
   input: {
     ...typography.input,
     padding: 0,
-    outlineWidth: 0,
-    outlineStyle: "solid",
   },
 });

@@ -1,3 +1,4 @@
+import { useSetAtom } from "jotai";
 import {
   Pressable,
   type PressableProps,
@@ -6,21 +7,32 @@ import {
   type ViewStyle,
 } from "react-native";
 
+import { shieldLatestTouchAtom } from "./TapShield";
 import { opacity } from "./theme";
 
 export interface TouchableProps extends Omit<PressableProps, "style"> {
   style?: StyleProp<ViewStyle>;
+  /** True for a control that stays under the finger and counts every tap. */
+  isRepeatable?: boolean;
 }
 
-/** Phones report a press at once. React Native Web waits 50 ms without this prop. */
-const NO_PRESS_DELAY = { delayPressIn: 0 };
-
-export function Touchable({ style, ...props }: TouchableProps) {
+export function Touchable({
+  style,
+  isRepeatable = false,
+  onPress,
+  ...props
+}: TouchableProps) {
+  const shieldLatestTouch = useSetAtom(shieldLatestTouchAtom);
   return (
     <Pressable
       role="button"
-      {...NO_PRESS_DELAY}
       {...props}
+      onPress={(event) => {
+        if (!isRepeatable) {
+          shieldLatestTouch();
+        }
+        onPress?.(event);
+      }}
       style={({ pressed }) => [
         style,
         pressed && styles.pressed,

@@ -14,5 +14,5 @@ export const sizes = {
   icon: 24,
   touchTarget: 48,
   button: 56,
-  maxContentWidth: 560,
+  maxContentWidth: 640,
 } as const;

@@ -3,12 +3,11 @@ const LIGHT_COLORS = {
   onPrimary: "#FFFFFF",
   primaryContainer: "#B4ECE2",
   onPrimaryContainer: "#00201C",
-  accent: "#9A5200",
+  accent: "#B84A00",
   onAccent: "#FFFFFF",
-  accentContainer: "#FFDCC0",
   background: "#F6FAF8",
-  surface: "#E9F0ED",
-  surfaceHigh: "#DDE6E3",
+  surface: "#E3ECE9",
+  surfaceHigh: "#D5E0DC",
   sheet: "#F6FAF8",
   onSurface: "#161D1C",
   onSurfaceVariant: "#3F4947",
@@ -31,7 +30,6 @@ const DARK_COLORS: Colors = {
   onPrimaryContainer: "#B4ECE2",
   accent: "#FFB876",
   onAccent: "#4B2800",
-  accentContainer: "#8A5A22",
   background: "#0E1514",
   surface: "#1A2120",
   surfaceHigh: "#252C2A",
@@ -77,5 +75,7 @@ export const typography = {
 export const MAX_COMPACT_FONT_SCALE = 1.3;
 
 export const opacity = { pressed: 0.6, disabled: 0.38 } as const;
+
+export const SCRIM_COLOR = "rgba(0, 0, 0, 0.5)";
 
 export const RAISED_SHADOW = "0 4px 16px rgba(0, 0, 0, 0.3)";

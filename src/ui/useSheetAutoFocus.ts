@@ -1,21 +1,22 @@
-import { createContext, useContext, useEffect, useRef } from "react";
+import { useContext, useEffect, useRef, useState } from "react";
 import type { TextInputInstance } from "react-native";
 
-export const SheetOpenedContext = createContext(false);
+import { SheetContext } from "./SheetContext";
 
 /**
- * Returns a ref for an input that takes the focus once its sheet has slid in.
- * `autoFocus` is too early: the input is still off screen, in an unfocused window.
+ * Returns the props of an input that takes the focus once it is laid out in an open sheet.
+ * Any earlier, Android drops the command or shows no keyboard.
  */
 export function useSheetAutoFocus() {
-  const inputRef = useRef<TextInputInstance>(null);
-  const hasSheetOpened = useContext(SheetOpenedContext);
+  const ref = useRef<TextInputInstance>(null);
+  const { hasOpened } = useContext(SheetContext);
+  const [hasLayout, setHasLayout] = useState(false);
 
   useEffect(() => {
-    if (hasSheetOpened) {
-      inputRef.current?.focus();
+    if (hasOpened && hasLayout) {
+      ref.current?.focus();
     }
-  }, [hasSheetOpened]);
+  }, [hasOpened, hasLayout]);
 
-  return inputRef;
+  return { ref, onLayout: () => setHasLayout(true) };
 }

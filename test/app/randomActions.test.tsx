@@ -2,7 +2,16 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import fc from "fast-check";
 
 import release from "../fixtures/stored-1.0.0.json";
-import { advanceTimers, launchApp, pressTestId } from "../support/appDriver";
+import {
+  captureFields,
+  listUnexpectedChanges,
+} from "../support/allowedChanges";
+import {
+  advanceTimers,
+  goBack,
+  launchApp,
+  pressTestId,
+} from "../support/appDriver";
 import { setAppState } from "../support/appState";
 
 const ACTION_COUNT = 2000;
@@ -46,15 +55,29 @@ function findReachableViews(matchesView) {
   );
 }
 
+function readText(node): string {
+  return typeof node === "string" ? node : node.children.map(readText).join("");
+}
+
+function captureAppFields() {
+  const bpmText = readText(screen.getByTestId("bpm-value", INCLUDE_HIDDEN));
+  return captureFields(app.storage, Number(bpmText));
+}
+
+/** An action on a control returns the control's name. */
 const ACTIONS = {
   pressControl(randomIndex: number) {
     const controls = findReachableViews(
-      ({ props }) =>
-        props.onClick && props.role && !props.accessibilityState?.disabled,
+      ({ type, props }) =>
+        type === "RCTSwitch" ||
+        (props.onClick && props.role && !props.accessibilityState?.disabled),
     );
-    fireEvent.press(controls[randomIndex % controls.length], {
-      timeStamp: app.clickEngine.nowMs,
-    });
+    const control = controls[randomIndex % controls.length];
+    const name = control.props.accessibilityLabel ?? readText(control);
+    if (control.type === "RCTSwitch")
+      fireEvent(control, "valueChange", !control.props.value);
+    else fireEvent.press(control, { timeStamp: app.clickEngine.nowMs });
+    return name;
   },
   typeText(randomIndex: number) {
     const fields = findReachableViews(({ type }) => type === "TextInput");
@@ -63,6 +86,10 @@ const ACTIONS = {
       fields[randomIndex % fields.length],
       TEXTS[randomIndex % TEXTS.length],
     );
+  },
+  async leaveScreen(randomIndex: number) {
+    const screens = screen.root.findAll(({ type }) => type === "RNSScreen");
+    return screens.length > 1 ? goBack() : ACTIONS.pressControl(randomIndex);
   },
   interruptPlayback: () => act(() => app.clickEngine.interrupt()),
   switchApps: () =>
@@ -75,7 +102,8 @@ const ACTIONS = {
 
 const anyAction = fc.record({
   name: fc.oneof(
-    { weight: 70, arbitrary: fc.constant("pressControl") },
+    { weight: 55, arbitrary: fc.constant("pressControl") },
+    { weight: 15, arbitrary: fc.constant("leaveScreen") },
     { weight: 25, arbitrary: fc.constant("typeText") },
     {
       weight: 5,
@@ -118,7 +146,7 @@ async function expectAgreement() {
   }
 }
 
-test("2,000 random actions during playback leave screen, engine, keep-awake and storage in agreement", async () => {
+test("2,000 random actions change only what they name, on screen, in the engine and in storage", async () => {
   app = await launchApp({ presets: release.presets, settings: {} });
   observeEngine();
   for (const { name, randomIndex, durationMs } of fc.sample(anyAction, {
@@ -129,7 +157,18 @@ test("2,000 random actions during playback leave screen, engine, keep-awake and 
       ({ props }) => props.accessibilityLabel === "Play",
     );
     if (playButton) await pressTestId("play-button");
-    await ACTIONS[name](randomIndex);
+    const before = captureAppFields();
+    const controlName = (await ACTIONS[name](randomIndex)) ?? name;
+    await advanceTimers();
+    // A ramp's progress does not survive a new run or a restart.
+    if (
+      before.mode === "trainer" &&
+      ["Play", "restartApp"].includes(controlName)
+    )
+      delete before.bpm;
+    expect(
+      listUnexpectedChanges(controlName, before, captureAppFields()),
+    ).toEqual([]);
     await app.advancePlayback(durationMs);
     await advanceTimers(durationMs);
     await expectAgreement();

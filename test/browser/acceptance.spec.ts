@@ -9,6 +9,7 @@ import {
 import { openApp, readStoredJson } from "../../scripts/browser/storedData";
 import {
   dragBetween,
+  getBackButton,
   getButton,
   getOption,
   startTrainer,
@@ -55,7 +56,7 @@ for (const pointerType of POINTER_TYPES) {
 
     await page.getByTestId("open-settings").click();
     await page.getByTestId("setting-decimal").click();
-    await getButton(page, "Back").click();
+    await getBackButton(page).click();
     await expect(page.getByTestId("bpm-value")).toHaveText("120");
   });
 }
@@ -198,7 +199,7 @@ test("10. Preset save and card", async ({ page }) => {
     "140 → 190, +2 every 4 bars",
   );
 
-  await getButton(page, "Back").click();
+  await getBackButton(page).click();
   await startTrainer(page, { "Start BPM": "60", Step: "5" });
   await page.getByTestId("play-button").click();
   await page.getByTestId("open-presets").click();

@@ -3,7 +3,7 @@ import { expect } from "@playwright/test";
 
 import { openApp } from "../../scripts/browser/storedData";
 import release from "../fixtures/stored-1.0.0.json";
-import { getButton, getOption, test, waitForSheet } from "./fixtures";
+import { getButton, pressControls, test, waitForSheet } from "./fixtures";
 
 /** The names of the controls that lead to each view. */
 const VIEWS = {
@@ -12,6 +12,9 @@ const VIEWS = {
   Polyrhythm: ["Polyrhythm"],
   Drift: ["Drift"],
   "the keypad": [/type a tempo/],
+  "Match a recording": [/type a tempo/, "Match a recording"],
+  "the Sound sheet": [/^Sound/],
+  "a compound meter": [/^Meter/, "9/8"],
   "the Trainer sheet": ["Trainer"],
   "a choice sheet": [/^Subdivision/],
   Meter: [/^Meter/],
@@ -33,8 +36,7 @@ for (const theme of ["light", "dark"]) {
         presets: release.presets,
         settings: { theme, swingPercent: 0 },
       });
-      for (const name of controlNames)
-        await getButton(page, name).or(getOption(page, name)).click();
+      await pressControls(page, controlNames);
       if (await getButton(page, "Close").count()) await waitForSheet(page);
 
       const { violations } = await new AxeBuilder({ page }).analyze();

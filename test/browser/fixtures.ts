@@ -5,9 +5,12 @@ import { recordAudio } from "../../scripts/browser/recordAudio";
 import { getDifferences } from "../../src/core/statistics";
 
 export const test = baseTest.extend({
+  /** A test removes the errors that it expects. */
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured parameter.
+  errors: ({}, use) => use([]),
+
   /** Fails the test on a console error, an exception or a request to another origin. */
-  page: async ({ page, baseURL }, use) => {
-    const errors: string[] = [];
+  page: async ({ page, baseURL, errors }, use) => {
     page.on("pageerror", (error) => errors.push(String(error)));
     page.on(
       "console",
@@ -52,8 +55,20 @@ export function getOption(page: Page, name: string | RegExp) {
   return page.getByRole("radio", { name, exact: true });
 }
 
+export function getBackButton(page: Page) {
+  return page.getByLabel(/back$/i).last();
+}
+
+export async function pressControls(page: Page, names: (string | RegExp)[]) {
+  for (const name of names) {
+    await getButton(page, name).or(getOption(page, name)).last().click();
+  }
+}
+
 export async function waitForSheet(page: Page) {
-  await expect(getButton(page, "Close sheet")).toHaveCSS("opacity", "0.5");
+  await expect(page.getByTestId("sheet-content")).toBeInViewport({
+    ratio: 0.999,
+  });
 }
 
 export async function startTrainer(page: Page, fields: Record<string, string>) {

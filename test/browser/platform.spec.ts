@@ -75,6 +75,7 @@ test("a suspended output stops playback, and the next Play works", async ({
 
 test("a failed start shows an error, and the next Play works", async ({
   page,
+  errors,
 }) => {
   await openApp(page);
   await page.evaluate(() => {
@@ -87,4 +88,5 @@ test("a failed start shows an error, and the next Play works", async ({
   await page.evaluate(() => delete AudioWorklet.prototype.addModule);
   await getButton(page, "Play").click();
   await expect(page.getByTestId("beat-light")).toBeVisible();
+  expect(errors.splice(0)).toEqual([expect.stringContaining("No output")]);
 });

@@ -6,7 +6,7 @@ import {
   POINTER_TYPES,
 } from "../../scripts/browser/pointers";
 import { openApp, readStoredJson } from "../../scripts/browser/storedData";
-import { dragBetween, test } from "./fixtures";
+import { dragBetween, getButton, pressControls, test } from "./fixtures";
 
 const NAMES = Array.from({ length: 60 }, (_, index) => `Song ${index}`);
 
@@ -114,4 +114,43 @@ test("a new preset is scrolled into view", async ({ page }) => {
   await expect(
     page.getByRole("button", { name: /^Load Encore/ }),
   ).toBeInViewport();
+});
+
+test("a drag that starts in the margin scrolls instead of reordering", async ({
+  page,
+}) => {
+  await getHandleCenter(page, 0);
+  await dragBetween(
+    await createPointer(page, "touch"),
+    { x: 6, y: 560 },
+    { x: 6, y: 200 },
+  );
+  await expect(page.getByText("Song 0")).not.toBeInViewport();
+  await pollStoredNames(page).toEqual(NAMES);
+});
+
+for (const index of [0, 30, 59]) {
+  test(`the list opens at the current preset, index ${index}`, async ({
+    page,
+  }) => {
+    await openApp(page, {
+      presets: NAMES.map((id) => ({ id, name: `${id} `.padEnd(40, "W") })),
+      settings: { currentPresetId: NAMES[index] },
+    });
+    await page.getByTestId("open-presets").click();
+    await expect(getButton(page, /current$/).first()).toBeInViewport({
+      ratio: 1,
+    });
+    await expect(getButton(page, /current$/).first()).toContainText(
+      NAMES[index],
+    );
+  });
+}
+
+test("a new preset that makes the rows taller is shown", async ({ page }) => {
+  await pressControls(page, ["Save current"]);
+  await page.getByLabel("Name", { exact: true }).fill("W".repeat(40));
+  await pressControls(page, ["Save"]);
+  await page.waitForTimeout(1000);
+  await expect(getButton(page, /^Load WWW/)).toBeInViewport({ ratio: 1 });
 });

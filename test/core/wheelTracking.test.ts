@@ -14,7 +14,7 @@ function getRingPoint(degrees: number): WheelPoint {
 function getStepCounts([start, ...points]: WheelPoint[]): number[] {
   let tracking = beginTracking(start);
   return points.map((point) => {
-    tracking = updateTracking(tracking, point);
+    tracking = updateTracking(tracking, point, 9);
     return tracking.stepCount;
   });
 }

@@ -11,6 +11,8 @@ import {
   pressTestId,
   renderApp,
   selectOption,
+  touchDown,
+  touchUp,
 } from "../support/appDriver";
 import { takeLoggedLines } from "../support/consoleLog";
 import { createServices } from "../support/createServices";
@@ -32,10 +34,7 @@ test("a beat re-renders only the two cells that it changes", async () => {
   const { advancePlayback } = await launchApp();
   await pressButton("Play");
   await advancePlayback(500);
-  const views = screen.root.findAll(
-    (node) =>
-      typeof node.type === "string" && node.props.testID !== "beat-light",
-  );
+  const views = screen.root.findAll((node) => typeof node.type === "string");
   const previousProps = views.map((view) => view.props);
 
   await advancePlayback(500);
@@ -117,7 +116,7 @@ test.each([200, 201])(
   async (pressCount) => {
     const { clickEngine, advancePlayback } = await launchApp();
     for (let index = 0; index < pressCount; index++) {
-      fireEvent.press(getPlayButton());
+      fireEvent.press(getPlayButton(), { timeStamp: index });
       if (index % 7 === 0) await advancePlayback(3);
     }
     await advancePlayback(100);
@@ -196,3 +195,46 @@ describe("a refused wake lock", () => {
     expect(getLitBeatNumber()).toBe(1);
   });
 });
+
+describe("a touch on Play", () => {
+  test("starts when the finger lands", async () => {
+    const { clickEngine, advancePlayback } = await launchApp();
+    touchDown("play-button");
+    await advancePlayback(200);
+    expect(clickEngine.getOnsetTimesMs()).toHaveLength(1);
+  });
+
+  test("does not stop when that finger lifts", async () => {
+    await launchApp();
+    touchDown("play-button");
+    await touchUp("play-button");
+    expect(getPlayButton()).toHaveAccessibleName("Stop");
+  });
+
+  test("is undone if the system cancels it", async () => {
+    const { clickEngine } = await launchApp();
+    touchDown("play-button");
+    await advanceTimers();
+    fireEvent(getPlayButton(), "touchCancel");
+    expect(await clickEngine.getStatus()).toEqual({ isPlaying: false });
+  });
+});
+
+test("a touch on Stop acts when the finger lifts", async () => {
+  await launchApp();
+  await pressButton("Play");
+  touchDown("play-button");
+  expect(getPlayButton()).toHaveAccessibleName("Stop");
+  await touchUp("play-button");
+  expect(getPlayButton()).toHaveAccessibleName("Play");
+});
+
+test.each(["beat-cell-2", "play-button"])(
+  "the hint about accents goes after %s",
+  async (testId) => {
+    await launchApp();
+    expect(screen.getByText(/^Tap a beat/)).toBeOnTheScreen();
+    await pressTestId(testId);
+    expect(screen.queryByText(/^Tap a beat/)).toBeNull();
+  },
+);

@@ -1,6 +1,11 @@
 import { screen } from "@testing-library/react-native";
 
-import { launchApp, pressButton, selectOption } from "../support/appDriver";
+import {
+  advanceTimers,
+  launchApp,
+  pressButton,
+  selectOption,
+} from "../support/appDriver";
 
 test("defaults to 3:4, Wood against Rim", async () => {
   await launchApp();
@@ -44,4 +49,15 @@ test("the dials end at 1 and 16", async () => {
   expect(
     screen.getByRole("button", { name: "Increase Voice B pulses" }),
   ).toBeDisabled();
+});
+
+test("a voice of one pulse blinks", async () => {
+  const { advancePlayback } = await launchApp({
+    settings: { lastState: { mode: "poly", poly: { b: 1 } } },
+  });
+  await pressButton("Play");
+  await advancePlayback(100);
+  expect(screen.getByTestId("pulse-light-b")).toBeOnTheScreen();
+  await advanceTimers(250);
+  expect(screen.queryByTestId("pulse-light-b")).toBeNull();
 });

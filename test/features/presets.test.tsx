@@ -5,6 +5,7 @@ import {
   advanceTimers,
   fillField,
   getBpmValue,
+  goBack,
   launchApp,
   pressButton,
   pressTestId,
@@ -47,8 +48,8 @@ describe("saving", () => {
   test("puts the preset last and makes it current", async () => {
     await openList();
     await saveCurrent("Encore");
-    await pressButton("Back");
-    expect(screen.getByRole("heading", { name: /Encore/ })).toHaveTextContent(
+    await goBack();
+    expect(screen.getByRole("button", { name: /Encore/ })).toHaveTextContent(
       "Encore4 of 4",
     );
   });
@@ -122,6 +123,15 @@ describe("the card menu", () => {
   });
 
   test.each([
+    ["Waltz", "Move to top", ["Waltz", "Ballad", "Night Drive"]],
+    ["Ballad", "Move to bottom", ["Night Drive", "Waltz", "Ballad"]],
+  ])("of %s offers %s", async (name, item, expectedNames) => {
+    await openList();
+    await chooseMenuItem(name, item);
+    expect(getCardNames()).toEqual(expectedNames);
+  });
+
+  test.each([
     ["Overwrite", 120],
     ["Cancel", 60],
   ])(
@@ -141,7 +151,7 @@ describe("deleting", () => {
     await pressTestId("preset-next");
     await pressTestId("open-presets");
     await chooseMenuItem("Ballad", "Delete");
-    await pressButton("Back");
+    await goBack();
     expect(getBpmValue()).toHaveTextContent("60");
     await pressButton("Undo");
     expect(screen.getByTestId("preset-name")).toHaveTextContent("Ballad");
@@ -165,6 +175,11 @@ describe("deleting", () => {
 });
 
 describe("the preset bar", () => {
+  test("opens the list from the name", async () => {
+    await launchWithPresets();
+    await pressTestId("preset-name");
+    expect(getCardNames()).toHaveLength(3);
+  });
   test("Previous loads the last preset when none is current", async () => {
     await launchWithPresets();
     await pressTestId("preset-previous");

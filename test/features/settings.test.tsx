@@ -1,7 +1,8 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import {
   getBpmValue,
+  goBack,
   launchApp,
   pressButton,
   pressTestId,
@@ -12,14 +13,16 @@ import { createServices } from "../support/createServices";
 
 async function toggleSetting(testId: string) {
   await pressTestId("open-settings");
-  await pressTestId(testId);
-  await pressButton("Back");
+  const control = screen.getByTestId(testId);
+  fireEvent(control, "valueChange", !control.props.value);
+  await goBack();
 }
 
 test.each([
   ["Decimal BPM", "setting-decimal", true],
   ["Count-in", "setting-count-in", true],
   ["Haptics", "setting-haptics", true],
+  ["Play with other apps", "setting-mix", true],
   ["Keep screen awake", "setting-keep-awake", false],
 ])("%s survives a restart", async (title, testId, checked) => {
   const { restartApp } = await launchApp();
@@ -35,7 +38,7 @@ test("the theme applies at once", async () => {
   await launchApp();
   await pressTestId("open-settings");
   await selectOption("Dark");
-  expect(screen.getByRole("heading", { name: "Settings" })).toHaveStyle({
+  expect(screen.getByText("Decimal BPM")).toHaveStyle({
     color: "#DDE4E1",
   });
 });
@@ -116,7 +119,7 @@ describe("haptics", () => {
     services.haptics.hasMotor = false;
     await renderApp(services);
     await pressTestId("open-settings");
-    expect(screen.getAllByRole("switch")).toHaveLength(3);
+    expect(screen.getAllByRole("switch")).toHaveLength(4);
     expect(screen.queryByText("Haptics")).toBeNull();
   });
 });

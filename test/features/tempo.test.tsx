@@ -7,6 +7,8 @@ import {
   launchApp,
   pressButton,
   pressTestId,
+  touchDown,
+  touchUp,
 } from "../support/appDriver";
 import { setAppState } from "../support/appState";
 
@@ -17,8 +19,12 @@ function launchAtTempo(bpm: number, settings = {}) {
 }
 
 describe("step buttons", () => {
-  const holdButton = (testId: string) =>
-    fireEvent(screen.getByTestId(testId), "longPress");
+  async function holdButton(testId: string) {
+    fireEvent(screen.getByTestId(testId), "pressIn", {
+      nativeEvent: { pageX: 0, pageY: 0 },
+    });
+    await advanceTimers(400);
+  }
 
   test("ten steps of 0.1 from 120 give 121.0", async () => {
     await launchAtTempo(120);
@@ -43,7 +49,7 @@ describe("step buttons", () => {
   test("holding repeats ever faster", async () => {
     const { storage } = await launchApp();
     const getStoredBpm = () => storage.readJson("settings").lastState.bpm;
-    holdButton("bpm-up");
+    await holdButton("bpm-up");
     await advanceTimers(1000);
     const firstSecondBpm = getStoredBpm();
     await advanceTimers(1000);
@@ -55,7 +61,7 @@ describe("step buttons", () => {
 
   test("holding ends at a limit", async () => {
     await launchAtTempo(399.8);
-    holdButton("bpm-up");
+    await holdButton("bpm-up");
     await advanceTimers(1000);
     await pressTestId("bpm-down");
     await advanceTimers(1000);
@@ -71,7 +77,7 @@ describe("step buttons", () => {
     ],
   ])("holding ends %s", async (_name, endHold) => {
     const { storage } = await launchApp();
-    holdButton("bpm-up");
+    await holdButton("bpm-up");
     await endHold();
     await advanceTimers(2000);
     expect(storage.readJson("settings").lastState.bpm).toBe(121);
@@ -80,7 +86,7 @@ describe("step buttons", () => {
 
 describe("wheel", () => {
   /** The wheel has its minimum size, because tests run no layout. */
-  const WHEEL_RADIUS = 90;
+  const WHEEL_RADIUS = 75;
 
   function getNotchPoint(notchIndex: number) {
     const radians = (2 * Math.PI * notchIndex) / 40;
@@ -159,6 +165,13 @@ describe("keypad", () => {
     expect(getBpmValue()).toHaveTextContent("127.3");
   });
 
+  test("refuses more digits than fit", async () => {
+    await launchApp();
+    await typeTempo("1234567890");
+    expect(screen.getByLabelText("Tempo in BPM")).toHaveDisplayValue("1234567");
+    expect(screen.getByRole("alert")).toHaveTextContent(/too long/);
+  });
+
   test("rejects a tempo out of range and keeps the text", async () => {
     const { storage } = await launchApp();
     await typeTempo("401");
@@ -172,10 +185,8 @@ describe("keypad", () => {
 });
 
 describe("tap tempo", () => {
-  async function fireTaps(timesMs: number[], eventName = "pressIn") {
-    timesMs.forEach((timeStamp) =>
-      fireEvent(screen.getByTestId("tap-button"), eventName, { timeStamp }),
-    );
+  async function fireTaps(timesMs: number[]) {
+    timesMs.forEach((timeMs) => touchDown("tap-button", timeMs));
     await advanceTimers();
   }
 
@@ -188,15 +199,25 @@ describe("tap tempo", () => {
   test("times the press and ignores the release", async () => {
     await launchApp();
     await fireTaps([1000]);
-    await fireTaps([1300], "press");
+    await touchUp("tap-button", 1300);
     await fireTaps([2000]);
     expect(getBpmValue()).toHaveTextContent("60");
   });
 
   test("works with a screen reader's activation", async () => {
     await launchApp();
-    await fireTaps([1000, 1750], "press");
+    await pressTestId("tap-button");
+    await advanceTimers(750);
+    await pressTestId("tap-button");
     expect(getBpmValue()).toHaveTextContent("80");
+  });
+
+  test("times a tap by its touch, however late it is delivered", async () => {
+    await launchApp();
+    touchDown("tap-button", 1000);
+    touchDown("tap-button", 1400, { delayMs: 90 });
+    await advanceTimers();
+    expect(getBpmValue()).toHaveTextContent("150");
   });
 
   test("is limited to 400 BPM", async () => {

@@ -75,7 +75,12 @@ test("the banner shows the tempo, the target and the bar counter", async () => {
   );
 });
 
-test.each(["bpm-wheel", "bpm-up", "bpm-down", "tap-button"])(
+test("the ramp hides the step buttons", async () => {
+  await startRamp();
+  expect(screen.queryAllByTestId(/^bpm-(up|down)/)).toEqual([]);
+});
+
+test.each(["bpm-wheel", "tap-button"])(
   "the ramp disables %s",
   async (testId) => {
     await startRamp();

@@ -41,17 +41,47 @@ export function launchApp(storedEntries: Record<string, unknown> = {}) {
 }
 
 export async function pressTestId(testId: string) {
-  fireEvent.press(screen.getByTestId(testId));
+  fireEvent.press(screen.getByTestId(testId), { timeStamp: performance.now() });
   await advanceTimers();
 }
 
 export async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole("button", { name }));
+  fireEvent.press(screen.getByRole("button", { name }), {
+    timeStamp: performance.now(),
+  });
   await advanceTimers();
 }
 
 export async function selectOption(name: string | RegExp) {
   fireEvent.press(screen.getByRole("radio", { name }));
+  await advanceTimers();
+}
+
+/** The system's back gesture, or the native header's button. */
+export async function goBack() {
+  const topScreen = screen.root
+    .findAll(({ type }) => type === "RNSScreen")
+    .at(-1);
+  fireEvent(topScreen, "dismissed", { nativeEvent: { dismissCount: 1 } });
+  await advanceTimers();
+}
+
+/** The touch reaches JavaScript `delayMs` after `timestamp`. */
+export function touchDown(
+  testId: string,
+  timestamp = 0,
+  { delayMs = 0, fingerCount = 1 } = {},
+) {
+  fireEvent(screen.getByTestId(testId), "responderStart", {
+    timeStamp: timestamp + delayMs,
+    nativeEvent: { timestamp, touches: Array(fingerCount).fill({}) },
+  });
+}
+
+export async function touchUp(testId: string, timeStamp = 0) {
+  for (const eventName of ["responderEnd", "press"]) {
+    fireEvent(screen.getByTestId(testId), eventName, { timeStamp });
+  }
   await advanceTimers();
 }
 

@@ -53,13 +53,14 @@ export function beginTracking(point: WheelPoint): WheelTracking {
 export function updateTracking(
   tracking: WheelTracking,
   point: WheelPoint,
+  degreesPerNotch: number,
 ): WheelTracking {
   "worklet";
   const fingerDegrees = getFingerDegrees(point);
   const rotationDegrees =
     tracking.rotationDegrees +
     getTurnDegrees(tracking.fingerDegrees, fingerDegrees);
-  const notchPosition = rotationDegrees / DEGREES_PER_NOTCH;
+  const notchPosition = rotationDegrees / degreesPerNotch;
   let { stepCount } = tracking;
   while (Math.abs(notchPosition - stepCount) >= STEP_THRESHOLD_NOTCHES) {
     stepCount += Math.sign(notchPosition - stepCount);

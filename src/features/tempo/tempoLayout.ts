@@ -2,7 +2,7 @@ import { clampToRange } from "../../models/limits";
 import { sizes, spacing } from "../../ui/spacing";
 import type { Size } from "../../ui/useLayoutSize";
 
-export const WHEEL_DIAMETER_RANGE = { min: 180, max: 420 };
+export const WHEEL_DIAMETER_RANGE = { min: 150, max: 480 };
 
 const BUTTON_WIDTH_RANGE = { min: sizes.touchTarget, max: 76 };
 const MAX_BUTTONS_IN_ROW = 4;
@@ -13,11 +13,21 @@ interface TempoLayout {
   buttonWidth: number;
 }
 
+/** The height beyond which an area of `width` gives no larger wheel. */
+export function getMaxTempoHeight(width: number): number {
+  return (
+    clampToRange(width, WHEEL_DIAMETER_RANGE) + sizes.touchTarget + spacing.sm
+  );
+}
+
 /** Positions the step buttons wherever that leaves the larger wheel. */
-export function getTempoLayout({ width, height }: Size): TempoLayout {
+export function getTempoLayout(
+  { width, height }: Size,
+  hasButtons: boolean,
+): TempoLayout {
   const diameterIfBelow = Math.min(
     width,
-    height - sizes.touchTarget - spacing.sm,
+    hasButtons ? height - sizes.touchTarget - spacing.sm : height,
   );
   const diameterIfBeside = Math.min(
     height,

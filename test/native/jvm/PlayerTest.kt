@@ -181,7 +181,7 @@ internal class PlayerTest(private val state: DoubleArray) {
         for (mode in listOf(AudioMode.RINGTONE, AudioMode.IN_CALL, AudioMode.OTHER)) {
             startBesideMusic()
             host.audioMode = mode
-            host.advanceClock(100)
+            host.advanceClock(300)
             host.audioMode = AudioMode.NORMAL
             host.advanceClock(1000)
             assertEquals(NO_RESOURCES, host.heldResources)

@@ -4,16 +4,19 @@ import Svg, { G, Line, Polyline, Text as SvgText } from "react-native-svg";
 import { getGraphRange, GRAPH_WINDOW_MS } from "../../../core/drift/driftRun";
 import { formatBpm } from "../../../core/tempo/bpm";
 import type { Drift, DriftSample } from "../../../models/Drift";
+import { spacing } from "../../../ui/spacing";
 import { Text } from "../../../ui/Text";
 import { fonts } from "../../../ui/theme";
 import { useTheme } from "../../../ui/ThemeProvider";
 import { useLayoutSize } from "../../../ui/useLayoutSize";
 
-const GRAPH_HEIGHT = 80;
+const GRAPH_HEIGHT = 68;
 const AXIS_WIDTH = 36;
 const LABEL_FONT_SIZE = 11;
 const PLOT_TOP = LABEL_FONT_SIZE / 2;
 const PLOT_HEIGHT = GRAPH_HEIGHT - LABEL_FONT_SIZE;
+
+const INSTRUCTION = "The click wanders. Hold the target tempo.";
 
 interface DriftGraphProps {
   drift: Drift;
@@ -46,8 +49,9 @@ export function DriftGraph({ drift, samples }: DriftGraphProps) {
       testID="drift-graph"
       accessible
       role="img"
-      aria-label={`Graph of the tempo over the last 30 seconds, around ${formatBpm(drift.targetBpm)} BPM`}
+      aria-label={`Graph of the tempo over the last 30 seconds, around ${formatBpm(drift.targetBpm)} BPM. ${INSTRUCTION}`}
       onLayout={handleLayout}
+      style={styles.graph}
     >
       <Svg width="100%" height={GRAPH_HEIGHT}>
         {[drift.targetBpm, ...limits].map((bpm, index) => (
@@ -83,21 +87,26 @@ export function DriftGraph({ drift, samples }: DriftGraphProps) {
           fill="none"
         />
       </Svg>
-      <View style={styles.legend}>
-        <Text variant="caption" color="onSurfaceVariant">
-          30 s ago
+      {latestSample ? (
+        <View style={styles.legend}>
+          <Text variant="caption" color="onSurfaceVariant">
+            30 s ago
+          </Text>
+          <Text variant="captionStrong" color="primary" tabular>
+            {`Now ${formatBpm(latestSample.bpm, { padTenths: true })}`}
+          </Text>
+        </View>
+      ) : (
+        <Text variant="caption" color="onSurfaceVariant" centered>
+          {INSTRUCTION}
         </Text>
-        <Text variant="captionStrong" color="primary" tabular>
-          {latestSample
-            ? `Now ${formatBpm(latestSample.bpm, { padTenths: true })}`
-            : "Now"}
-        </Text>
-      </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  graph: { gap: spacing.xs },
   legend: {
     flexDirection: "row",
     justifyContent: "space-between",

@@ -1,11 +1,12 @@
 import { useAtomValue } from "jotai";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { displayedDriftRunAtom } from "../../../atoms/driftAtoms";
 import { isStoppedAtom } from "../../../atoms/playbackAtoms";
 import type { Drift } from "../../../models/Drift";
 import { Card } from "../../../ui/Card";
 import { spacing } from "../../../ui/spacing";
+import { useScrollIntoView } from "../../../ui/useScrollIntoView";
 import { DriftGraph } from "./DriftGraph";
 import { DriftSummary } from "./DriftSummary";
 
@@ -16,14 +17,18 @@ interface DriftPanelProps {
 export function DriftPanel({ drift }: DriftPanelProps) {
   const run = useAtomValue(displayedDriftRunAtom);
   const isStopped = useAtomValue(isStoppedAtom);
+  const showsSummary = isStopped && run.beatCount > 0;
+  const panelRef = useScrollIntoView(showsSummary);
   return (
-    <Card style={styles.card}>
-      {isStopped && run.beatCount > 0 ? (
-        <DriftSummary run={run} />
-      ) : (
-        <DriftGraph drift={drift} samples={run.samples} />
-      )}
-    </Card>
+    <View ref={panelRef}>
+      <Card style={styles.card}>
+        {showsSummary ? (
+          <DriftSummary run={run} />
+        ) : (
+          <DriftGraph drift={drift} samples={run.samples} />
+        )}
+      </Card>
+    </View>
   );
 }
 
@@ -31,7 +36,7 @@ const styles = StyleSheet.create({
   // As tall as the graph, so that the wheel keeps its size when the summary appears.
   card: {
     justifyContent: "center",
-    minHeight: 112,
+    minHeight: 104,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },

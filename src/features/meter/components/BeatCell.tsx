@@ -15,6 +15,7 @@ export function BeatCell(beat: Beat) {
       testID={`beat-cell-${beatNumber}`}
       aria-label={`Beat ${beatNumber}, ${beat.accent}${beat.startsGroup ? ", starts a group" : ""}`}
       accessibilityHint="Changes the accent"
+      isRepeatable
       onPress={() => cycleAccent(beat.index)}
       style={styles.cell}
     >
@@ -24,6 +25,5 @@ export function BeatCell(beat: Beat) {
 }
 
 const styles = StyleSheet.create({
-  // The light unmounts on the next beat, which would cancel a touch that began on it.
-  cell: { flex: 1, pointerEvents: "box-only" },
+  cell: { flex: 1 },
 });

@@ -1,12 +1,16 @@
 import type { ComponentType } from "react";
-import { StyleSheet, View } from "react-native";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
 import { splitIntoRows } from "../../../core/meter/beatRows";
-import { getGroupStartIndexes } from "../../../core/meter/grouping";
+import {
+  getGroupStartIndexes,
+  isInsideGroup,
+} from "../../../core/meter/grouping";
 import type { Accent } from "../../../models/Meter";
 import { sizes, spacing } from "../../../ui/spacing";
 import { useLayoutSize } from "../../../ui/useLayoutSize";
 import { type Beat, BEAT_MARGIN } from "./BeatShape";
+import { BEAM_ROW_HEIGHT, GroupBeam } from "./GroupBeam";
 
 const MIN_CELL_WIDTH = 44;
 const GROUP_GAP = spacing.sm;
@@ -14,8 +18,7 @@ const GROUP_GAP = spacing.sm;
 interface BeatGridProps {
   accents: readonly Accent[];
   grouping: readonly number[] | null;
-  /** Applies while the bar fits in one row. */
-  cellHeight: number;
+  style?: StyleProp<ViewStyle>;
   Cell: ComponentType<Beat>;
 }
 
@@ -41,12 +44,7 @@ function layOutRows(
   }
 }
 
-export function BeatGrid({
-  accents,
-  grouping,
-  cellHeight,
-  Cell,
-}: BeatGridProps) {
+export function BeatGrid({ accents, grouping, style, Cell }: BeatGridProps) {
   const [size, handleLayout] = useLayoutSize();
   const groupStartIndexes = getGroupStartIndexes(grouping);
   const { rows, cellWidth } = layOutRows(
@@ -54,12 +52,10 @@ export function BeatGrid({
     groupStartIndexes,
     size?.width ?? sizes.maxContentWidth,
   );
-  const cellSize = {
-    width: cellWidth,
-    height: rows.length === 1 ? cellHeight : sizes.touchTarget,
-  };
+  const cellHeight =
+    (size?.height ?? 0) / rows.length - (grouping ? BEAM_ROW_HEIGHT : 0);
   return (
-    <View onLayout={handleLayout} style={styles.grid}>
+    <View onLayout={handleLayout} style={[styles.grid, style]}>
       {rows.map((row, rowIndex) => (
         <View key={rowIndex} style={styles.row}>
           {row.map((index, columnIndex) => {
@@ -69,15 +65,28 @@ export function BeatGrid({
                 key={index}
                 style={[
                   styles.cell,
-                  cellSize,
+                  { width: cellWidth },
                   startsGroup && columnIndex > 0 && styles.groupStart,
                 ]}
               >
-                <Cell
-                  index={index}
-                  accent={accents[index] ?? "normal"}
-                  startsGroup={startsGroup}
-                />
+                {grouping && (
+                  <GroupBeam
+                    startsGroup={startsGroup}
+                    endsGroup={
+                      index === accents.length - 1 ||
+                      groupStartIndexes.includes(index + 1)
+                    }
+                  />
+                )}
+                <View style={styles.body}>
+                  <Cell
+                    index={index}
+                    accent={accents[index] ?? "normal"}
+                    startsGroup={startsGroup}
+                    isInsideGroup={isInsideGroup(grouping, index)}
+                    size={{ width: cellWidth, height: cellHeight }}
+                  />
+                </View>
               </View>
             );
           })}
@@ -89,7 +98,8 @@ export function BeatGrid({
 
 const styles = StyleSheet.create({
   grid: { marginHorizontal: -BEAT_MARGIN },
-  row: { flexDirection: "row" },
+  row: { flexGrow: 1, flexDirection: "row" },
+  body: { flexGrow: 1, flexBasis: sizes.touchTarget },
   cell: { flexShrink: 1 },
   groupStart: { marginStart: GROUP_GAP },
 });

@@ -1,22 +1,23 @@
 import { useAtomValue } from "jotai";
+import { StyleSheet } from "react-native";
 
 import { accentsAtom, groupingAtom } from "../../../atoms/setupAtoms";
 import { BeatCell } from "./BeatCell";
 import { BeatGrid } from "./BeatGrid";
 
-interface BeatRowProps {
-  cellHeight: number;
-}
-
-export function BeatRow({ cellHeight }: BeatRowProps) {
+export function BeatRow() {
   const accents = useAtomValue(accentsAtom);
   const grouping = useAtomValue(groupingAtom);
   return (
     <BeatGrid
       accents={accents}
       grouping={grouping}
-      cellHeight={cellHeight}
+      style={styles.row}
       Cell={BeatCell}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexGrow: 1 },
+});

@@ -1,31 +1,24 @@
 import { StyleSheet, View } from "react-native";
 
+import { clampToRange } from "../../../models/limits";
 import type { Accent } from "../../../models/Meter";
 import { radius, spacing } from "../../../ui/spacing";
 import { Text } from "../../../ui/Text";
 import { MAX_COMPACT_FONT_SCALE } from "../../../ui/theme";
 import { useTheme } from "../../../ui/ThemeProvider";
+import type { Size } from "../../../ui/useLayoutSize";
 
+/** `dotRatio` is relative to a strong beat's dot. */
 const APPEARANCES = {
-  strong: {
-    fillHeight: "100%",
-    fill: "accentContainer",
-    litFill: "accent",
-    litText: "onAccent",
-  },
-  normal: {
-    fillHeight: "50%",
-    fill: "primaryContainer",
-    litFill: "primary",
-    litText: "onPrimary",
-  },
-  silent: {
-    fillHeight: "0%",
-    fill: "surface",
-    litFill: "primary",
-    litText: "onSurface",
-  },
+  strong: { dotRatio: 1, color: "accent", onColor: "onAccent" },
+  normal: { dotRatio: 0.66, color: "primary", onColor: "onPrimary" },
+  silent: { dotRatio: 0.66, color: "primary", onColor: "onPrimary" },
 } as const;
+const INSIDE_GROUP_DOT_RATIO = 0.34;
+
+const STRONG_DOT_RANGE = { min: 20, max: 64 };
+const DOT_TO_WIDTH_RATIO = 0.6;
+const DOT_TO_HEIGHT_RATIO = 0.32;
 
 /** Part of the touch target, so that there is no dead space between cells. */
 export const BEAT_MARGIN = spacing.xxs;
@@ -34,100 +27,71 @@ export interface Beat {
   index: number;
   accent: Accent;
   startsGroup: boolean;
+  isInsideGroup: boolean;
+  size: Size;
 }
 
 interface BeatShapeProps extends Beat {
   isLit?: boolean;
 }
 
-export function BeatShape({
-  index,
-  accent,
-  startsGroup,
-  isLit = false,
-}: BeatShapeProps) {
+function getDotDiameter({ accent, isInsideGroup, size }: Beat): number {
+  const strongDiameter = clampToRange(
+    Math.min(
+      size.width * DOT_TO_WIDTH_RATIO,
+      size.height * DOT_TO_HEIGHT_RATIO,
+    ),
+    STRONG_DOT_RANGE,
+  );
+  const ratio =
+    accent === "normal" && isInsideGroup
+      ? INSIDE_GROUP_DOT_RATIO
+      : APPEARANCES[accent].dotRatio;
+  return Math.round(strongDiameter * ratio);
+}
+
+export function BeatShape({ isLit = false, ...beat }: BeatShapeProps) {
   const { colors } = useTheme();
-  const { fillHeight, fill, litFill, litText } = APPEARANCES[accent];
-  const isOutlineOnly = accent === "silent" && !isLit;
+  const { color, onColor } = APPEARANCES[beat.accent];
+  const dotColor = colors[isLit ? onColor : color];
+  const diameter = getDotDiameter(beat);
   return (
     <View
+      testID={isLit ? "beat-light" : undefined}
       style={[
         styles.shape,
-        !isOutlineOnly && { backgroundColor: colors.surface },
+        { backgroundColor: colors[isLit ? color : "surface"] },
       ]}
     >
       <View
         style={[
-          styles.fill,
-          {
-            height: fillHeight,
-            backgroundColor: colors[isLit ? litFill : fill],
-          },
+          styles.dot,
+          { width: diameter, height: diameter, borderRadius: diameter / 2 },
+          beat.accent === "silent"
+            ? [styles.ring, { borderColor: isLit ? dotColor : colors.outline }]
+            : { backgroundColor: dotColor },
         ]}
       />
-      {isOutlineOnly && (
-        <View
-          style={[
-            styles.border,
-            styles.dashed,
-            { borderColor: colors.outline },
-          ]}
-        />
-      )}
-      {isLit && (
-        <View
-          testID="beat-light"
-          style={[styles.border, { borderColor: colors[litFill] }]}
-        />
-      )}
-      {startsGroup && (
-        <View
-          style={[
-            styles.groupMarker,
-            {
-              backgroundColor:
-                isLit && accent === "strong"
-                  ? colors.onAccent
-                  : colors.onSurfaceVariant,
-            },
-          ]}
-        />
-      )}
       <Text
         variant="captionStrong"
-        color={isLit ? litText : "onSurface"}
+        color={isLit ? onColor : "onSurfaceVariant"}
         maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-        style={styles.number}
       >
-        {index + 1}
+        {beat.index + 1}
       </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  // Absolute, so that the dot's size never feeds back into the measured grid.
   shape: {
-    flex: 1,
-    margin: BEAT_MARGIN,
+    position: "absolute",
+    inset: BEAT_MARGIN,
     alignItems: "center",
-    justifyContent: "flex-end",
-    overflow: "hidden",
+    paddingVertical: spacing.xs,
     borderRadius: radius.md,
   },
-  fill: { position: "absolute", bottom: 0, width: "100%" },
-  border: {
-    position: "absolute",
-    inset: 0,
-    borderWidth: 3,
-    borderRadius: radius.md,
-  },
-  dashed: { borderWidth: 1, borderStyle: "dashed" },
-  groupMarker: {
-    position: "absolute",
-    top: spacing.sm,
-    width: 6,
-    height: 6,
-    borderRadius: radius.full,
-  },
-  number: { marginBottom: spacing.xs },
+  dot: { marginVertical: "auto" },
+  ring: { borderWidth: 2, borderStyle: "dashed" },
 });

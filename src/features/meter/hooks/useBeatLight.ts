@@ -1,10 +1,9 @@
 import { atom, useAtomValue } from "jotai";
-import { useEffect, useMemo, useState } from "react";
+import { useMemo } from "react";
 
 import { currentBeatAtoms } from "../../../atoms/beatAtoms";
 import { meterNumAtom } from "../../../atoms/setupAtoms";
-import type { BeatEvent } from "../../../core/services/ClickEngine";
-import { MS_PER_MINUTE } from "../../../core/tempo/bpm";
+import { useBlink } from "../../../ui/useBlink";
 
 /** One atom per cell, so that a beat re-renders only the two cells that it changes. */
 function createCellBeatAtom(beatNumber: number) {
@@ -19,19 +18,5 @@ export function useBeatLight(beatNumber: number): boolean {
   const event = useAtomValue(
     useMemo(() => createCellBeatAtom(beatNumber), [beatNumber]),
   );
-  const isOnlyBeat = useAtomValue(meterNumAtom) === 1;
-  const [expiredEvent, setExpiredEvent] = useState<BeatEvent | null>(null);
-
-  // With one beat per bar the light has no next cell to move to, so it blinks.
-  useEffect(() => {
-    if (event && isOnlyBeat) {
-      const timer = setTimeout(
-        () => setExpiredEvent(event),
-        MS_PER_MINUTE / event.bpm / 2,
-      );
-      return () => clearTimeout(timer);
-    }
-  }, [event, isOnlyBeat]);
-
-  return event !== null && event !== expiredEvent;
+  return useBlink(event, useAtomValue(meterNumAtom) === 1);
 }

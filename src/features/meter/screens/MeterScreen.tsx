@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useAtomValue, useSetAtom } from "jotai";
 import { useRef, useState } from "react";
-import { type TextInputInstance, View } from "react-native";
+import { StyleSheet, type TextInputInstance, View } from "react-native";
 
 import {
   accentsAtom,
@@ -32,10 +32,10 @@ import {
 import { Button } from "../../../ui/Button";
 import { ChipGrid } from "../../../ui/ChipGrid";
 import { ListRow } from "../../../ui/ListRow";
+import { Row } from "../../../ui/Row";
 import { Screen } from "../../../ui/Screen";
 import { SectionHeader } from "../../../ui/SectionHeader";
 import { SegmentedControl } from "../../../ui/SegmentedControl";
-import { sizes } from "../../../ui/spacing";
 import { Stepper } from "../../../ui/Stepper";
 import { Text } from "../../../ui/Text";
 import { TextField } from "../../../ui/TextField";
@@ -76,7 +76,7 @@ export function MeterScreen() {
   }
 
   return (
-    <Screen title="Meter" footer={<Button label="Save" onPress={submitForm} />}>
+    <Screen footer={<Button label="Save" onPress={submitForm} />}>
       <SectionHeader title="Common" />
       <ChipGrid
         label="Common meters"
@@ -97,14 +97,18 @@ export function MeterScreen() {
           />
         }
       />
-      <Text>Note value</Text>
-      <SegmentedControl
-        label="Note value"
-        values={NOTE_VALUES}
-        selectedValue={meterDen}
-        getLabel={String}
-        onSelect={(value) => setDraft({ ...draft, meterDen: value })}
-      />
+      <Row style={styles.noteValueRow}>
+        <Text style={styles.noteValueLabel}>Note value</Text>
+        <View style={styles.noteValues}>
+          <SegmentedControl
+            label="Note value"
+            values={NOTE_VALUES}
+            selectedValue={meterDen}
+            getLabel={String}
+            onSelect={(value) => setDraft({ ...draft, meterDen: value })}
+          />
+        </View>
+      </Row>
       <TextField
         ref={groupingRef}
         label="Grouping (optional)"
@@ -120,7 +124,7 @@ export function MeterScreen() {
       />
       {commonGroupings && (
         <ChipGrid
-          label="Common groupings"
+          label="Common groups"
           choices={["", ...commonGroupings].map((value) => ({
             value,
             title: getGroupingTitle(value),
@@ -158,10 +162,17 @@ export function MeterScreen() {
         <BeatGrid
           accents={resizeAccents(accents, meterNum)}
           grouping={grouping}
-          cellHeight={sizes.button}
+          style={styles.preview}
           Cell={BeatShape}
         />
       </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  noteValueRow: { alignItems: "center" },
+  noteValueLabel: { flex: 1 },
+  noteValues: { flex: 2 },
+  preview: { minHeight: 72 },
+});

@@ -7,18 +7,17 @@ import {
   activeTrainerAtom,
 } from "../../../atoms/setupAtoms";
 import { VOICES } from "../../../models/Poly";
-import { sizes, spacing } from "../../../ui/spacing";
+import { spacing } from "../../../ui/spacing";
 import { DriftPanel } from "../../drift/components/DriftPanel";
 import { BeatRow } from "../../meter/components/BeatRow";
 import { VoiceDial } from "../../polyrhythm/components/VoiceDial";
 import { TrainerBanner } from "../../trainer/components/TrainerBanner";
 
 interface ModePanelProps {
-  beatCellHeight: number;
   onEditTrainer: () => void;
 }
 
-export function ModePanel({ beatCellHeight, onEditTrainer }: ModePanelProps) {
+export function ModePanel({ onEditTrainer }: ModePanelProps) {
   const trainer = useAtomValue(activeTrainerAtom);
   const poly = useAtomValue(activePolyAtom);
   const drift = useAtomValue(activeDriftAtom);
@@ -36,17 +35,11 @@ export function ModePanel({ beatCellHeight, onEditTrainer }: ModePanelProps) {
     <>
       {trainer && <TrainerBanner trainer={trainer} onEdit={onEditTrainer} />}
       {drift && <DriftPanel drift={drift} />}
-      <BeatRow
-        cellHeight={
-          drift
-            ? Math.max(sizes.touchTarget, beatCellHeight / 2)
-            : beatCellHeight
-        }
-      />
+      <BeatRow />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  dials: { flexDirection: "row", gap: spacing.sm },
+  dials: { flexDirection: "row", gap: spacing.sm, marginVertical: "auto" },
 });

@@ -7,15 +7,16 @@ import { PresetStepper } from "../../presets/components/PresetStepper";
 
 export function TopBar() {
   const navigation = useNavigation();
+  const openPresets = () => navigation.navigate("Presets");
   return (
     <View style={styles.bar}>
       <IconButton
         testID="open-presets"
         icon="playlist-music"
         label="Presets"
-        onPress={() => navigation.navigate("Presets")}
+        onPress={openPresets}
       />
-      <PresetStepper />
+      <PresetStepper onPressName={openPresets} />
       <IconButton
         testID="open-settings"
         icon="cog-outline"
@@ -30,6 +31,6 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: "row",
     alignItems: "center",
-    marginHorizontal: -spacing.sm,
+    marginHorizontal: -spacing.md,
   },
 });

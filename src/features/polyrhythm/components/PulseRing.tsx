@@ -7,6 +7,7 @@ import { currentBeatAtoms } from "../../../atoms/beatAtoms";
 import { roundToTenths } from "../../../models/numberSchemas";
 import type { Voice } from "../../../models/Poly";
 import { useTheme } from "../../../ui/ThemeProvider";
+import { useBlink } from "../../../ui/useBlink";
 import { CIRCLE_SIZE, CIRCLE_VIEW_BOX, VOICE_STYLES } from "../voiceStyles";
 
 const LIT_SCALE = 1.6;
@@ -57,11 +58,12 @@ function CurrentPulse({
   pulseCount,
   children,
 }: PropsWithChildren<PulseRingProps>) {
-  const pulseNumber = useAtomValue(currentBeatAtoms[voice])?.beat;
-  if (pulseNumber === undefined) {
+  const event = useAtomValue(currentBeatAtoms[voice]);
+  const isLit = useBlink(event, pulseCount === 1);
+  if (!event || !isLit) {
     return null;
   }
-  const { x, y } = getPulsePosition({ voice, pulseCount }, pulseNumber - 1);
+  const { x, y } = getPulsePosition({ voice, pulseCount }, event.beat - 1);
   const transform = [
     { translateX: formatPercent(x) },
     { translateY: formatPercent(y) },

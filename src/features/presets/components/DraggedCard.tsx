@@ -7,25 +7,18 @@ import Animated, {
 import type { Preset } from "../../../models/Preset";
 import { radius, spacing } from "../../../ui/spacing";
 import { RAISED_SHADOW } from "../../../ui/theme";
-import type { Drag } from "../hooks/useReorderGesture";
 import { PresetCard } from "./PresetCard";
 
 interface DraggedCardProps {
   preset: Preset;
   height: number;
-  drag: SharedValue<Drag | null>;
+  y: SharedValue<number>;
 }
 
-export function DraggedCard({ preset, height, drag }: DraggedCardProps) {
-  const positionStyle = useAnimatedStyle(() => {
-    const current = drag.get();
-    return {
-      opacity: current ? 1 : 0,
-      transform: [
-        { translateY: current ? current.fingerY - current.fingerOffsetY : 0 },
-      ],
-    };
-  });
+export function DraggedCard({ preset, height, y }: DraggedCardProps) {
+  const positionStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: y.get() }],
+  }));
   return (
     <Animated.View aria-hidden style={[styles.card, positionStyle]}>
       <PresetCard preset={preset} minHeight={height} />

@@ -15,12 +15,14 @@ import { Text } from "../../../ui/Text";
 import { MAX_COMPACT_FONT_SCALE } from "../../../ui/theme";
 import { useTheme } from "../../../ui/ThemeProvider";
 import { Touchable } from "../../../ui/Touchable";
+import { DRAG_HANDLE_WIDTH } from "../listGeometry";
 
-export const DRAG_HANDLE_WIDTH = 36;
+const BORDER_WIDTH = 2;
 
 interface PresetCardProps {
   preset: Preset;
   minHeight: number;
+  /** Reports the height that the card needs, whatever `minHeight` is. */
   onMeasure?: (height: number) => void;
   onLoad?: () => void;
   onOpenMenu?: () => void;
@@ -42,7 +44,6 @@ export function PresetCard({
     .join(", ");
   return (
     <Card
-      onLayout={({ nativeEvent }) => onMeasure?.(nativeEvent.layout.height)}
       style={[
         styles.card,
         {
@@ -55,26 +56,31 @@ export function PresetCard({
         <Icon source="drag-vertical" />
       </View>
       <Touchable aria-label={label} onPress={onLoad} style={styles.details}>
-        <View style={styles.titleRow}>
-          <Text testID="preset-card-name" variant="title" style={styles.name}>
+        <View
+          onLayout={({ nativeEvent }) =>
+            onMeasure?.(nativeEvent.layout.height + 2 * BORDER_WIDTH)
+          }
+          style={styles.texts}
+        >
+          <Text testID="preset-card-name" variant="title">
             {preset.name}
           </Text>
-          <Text
-            variant="label"
-            color="primary"
-            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-          >
-            Load
+          <Text variant="caption" color="onSurfaceVariant">
+            {summary}
           </Text>
+          {setup !== null && (
+            <Text variant="captionStrong" color="primary">
+              {setup}
+            </Text>
+          )}
         </View>
-        <Text variant="caption" color="onSurfaceVariant">
-          {summary}
+        <Text
+          variant="label"
+          color="primary"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
+          Load
         </Text>
-        {setup !== null && (
-          <Text variant="captionStrong" color="primary">
-            {setup}
-          </Text>
-        )}
       </Touchable>
       <IconButton
         icon="dots-vertical"
@@ -86,15 +92,18 @@ export function PresetCard({
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: "row", alignItems: "center", borderWidth: 2 },
+  card: {
+    flexDirection: "row",
+    alignItems: "center",
+    borderWidth: BORDER_WIDTH,
+  },
   handle: { alignItems: "center", width: DRAG_HANDLE_WIDTH },
   details: {
     flex: 1,
     alignSelf: "stretch",
-    justifyContent: "center",
-    gap: spacing.xxs,
-    paddingVertical: spacing.sm,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
   },
-  titleRow: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
-  name: { flex: 1 },
+  texts: { flex: 1, gap: spacing.xxs, paddingVertical: spacing.sm },
 });

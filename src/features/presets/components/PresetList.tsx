@@ -1,20 +1,29 @@
-import { useEffect, useReducer, useRef } from "react";
-import { StyleSheet, View } from "react-native";
+import { useAtomValue } from "jotai";
+import { useReducer, useState } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 
+import { currentPresetIndexAtom } from "../../../atoms/currentPresetAtoms";
 import type { Preset } from "../../../models/Preset";
 import { spacing } from "../../../ui/spacing";
 import { useLayoutSize } from "../../../ui/useLayoutSize";
 import { useReorderGesture } from "../hooks/useReorderGesture";
+import { useRevealCurrentPreset } from "../hooks/useRevealCurrentPreset";
+import {
+  CARD_GAP,
+  DRAG_HANDLE_WIDTH,
+  getCenteredOffset,
+  getRowShift,
+} from "../listGeometry";
 import { DraggedCard } from "./DraggedCard";
-import { DRAG_HANDLE_WIDTH } from "./PresetCard";
-import { CARD_GAP, PresetRow } from "./PresetRow";
+import { PresetRow } from "./PresetRow";
 
-const MIN_CARD_HEIGHT = 80;
+const MIN_ROW_HEIGHT = 80 + CARD_GAP;
 
-function updateMaxHeight(maxHeight: number, measuredHeight: number): number {
-  return Math.max(maxHeight, Math.floor(measuredHeight));
+/** Native heights are fractional, and an error would add up over the rows. */
+function updateRowHeight(rowHeight: number, cardHeight: number): number {
+  return Math.max(rowHeight, Math.ceil(cardHeight) + CARD_GAP);
 }
 
 interface PresetListProps {
@@ -23,34 +32,33 @@ interface PresetListProps {
 }
 
 export function PresetList({ presets, onOpenMenu }: PresetListProps) {
-  // Every card is as tall as the tallest, so a row's index follows from its position.
-  const [cardHeight, measureCard] = useReducer(
-    updateMaxHeight,
-    MIN_CARD_HEIGHT,
-  );
-  const rowHeight = cardHeight + CARD_GAP;
+  const [rowHeight, measureCard] = useReducer(updateRowHeight, MIN_ROW_HEIGHT);
+  const windowSize = useWindowDimensions();
   const [size, handleLayout] = useLayoutSize();
-  const { gesture, listRef, handleScroll, drag, draggedIndex } =
-    useReorderGesture({
-      rowCount: presets.length,
-      rowHeight,
-      viewportHeight: size?.height ?? 0,
-    });
-  const draggedPreset =
-    draggedIndex === null ? undefined : presets[draggedIndex];
-
-  // A new preset goes last, which may be out of view.
-  const previousPresets = useRef(presets);
-  useEffect(() => {
-    const { current: previous } = previousPresets;
-    if (
-      presets.length > previous.length &&
-      presets.at(-1) !== previous.at(-1)
-    ) {
-      listRef.current?.scrollToEnd({ animated: false });
-    }
-    previousPresets.current = presets;
-  }, [presets, listRef]);
+  const geometry = {
+    rowCount: presets.length,
+    rowHeight,
+    viewportHeight: (size ?? windowSize).height,
+  };
+  const {
+    gesture,
+    listRef,
+    handleScroll,
+    getScrollOffset,
+    scrollToOffset,
+    draggedCardY,
+    move,
+  } = useReorderGesture(geometry);
+  const handleContentSizeChange = useRevealCurrentPreset(
+    geometry,
+    getScrollOffset,
+    scrollToOffset,
+  );
+  const currentIndex = useAtomValue(currentPresetIndexAtom);
+  const [initialIndex] = useState(() =>
+    Math.floor(getCenteredOffset(currentIndex, geometry) / rowHeight),
+  );
+  const draggedPreset = move && presets[move.fromIndex];
 
   return (
     <View testID="preset-list" onLayout={handleLayout} style={styles.viewport}>
@@ -62,15 +70,19 @@ export function PresetList({ presets, onOpenMenu }: PresetListProps) {
           length: rowHeight,
           offset: index * rowHeight,
         })}
+        initialScrollIndex={initialIndex}
+        onContentSizeChange={handleContentSizeChange}
         onScroll={handleScroll}
-        windowSize={7}
+        windowSize={3}
+        maxToRenderPerBatch={2}
+        updateCellsBatchingPeriod={16}
         renderItem={({ item, index }) => (
           <PresetRow
             preset={item}
-            index={index}
-            cardHeight={cardHeight}
+            rowHeight={rowHeight}
+            isDragged={index === move?.fromIndex}
+            rowShift={getRowShift(index, move)}
             onMeasureCard={measureCard}
-            drag={drag}
             onOpenMenu={onOpenMenu}
           />
         )}
@@ -81,7 +93,11 @@ export function PresetList({ presets, onOpenMenu }: PresetListProps) {
         </GestureDetector>
       </View>
       {draggedPreset && (
-        <DraggedCard preset={draggedPreset} height={cardHeight} drag={drag} />
+        <DraggedCard
+          preset={draggedPreset}
+          height={rowHeight - CARD_GAP}
+          y={draggedCardY}
+        />
       )}
     </View>
   );
@@ -93,8 +109,8 @@ const styles = StyleSheet.create({
     position: "absolute",
     top: 0,
     bottom: 0,
-    start: 0,
-    width: spacing.lg + DRAG_HANDLE_WIDTH,
+    start: spacing.lg,
+    width: DRAG_HANDLE_WIDTH,
   },
   gestureTarget: { flex: 1 },
 });

@@ -12,6 +12,7 @@ import {
 import type { Preset } from "../../../models/Preset";
 import { Button } from "../../../ui/Button";
 import { ListButton } from "../../../ui/ListButton";
+import { SheetBody } from "../../../ui/SheetBody";
 import { Text } from "../../../ui/Text";
 import { PresetNameForm } from "./PresetNameForm";
 
@@ -31,6 +32,21 @@ export function PresetMenu({ preset, onDone }: PresetMenuProps) {
   );
   const [nameText, setNameText] = useState(preset.name);
   const index = presets.findIndex(({ id }) => id === preset.id);
+  const lastIndex = presets.length - 1;
+  const moves = [
+    { icon: "arrow-collapse-up", title: "Move to top", toIndex: 0 },
+    { icon: "arrow-up", title: "Move up", toIndex: Math.max(0, index - 1) },
+    {
+      icon: "arrow-down",
+      title: "Move down",
+      toIndex: Math.min(lastIndex, index + 1),
+    },
+    {
+      icon: "arrow-collapse-down",
+      title: "Move to bottom",
+      toIndex: lastIndex,
+    },
+  ] as const;
 
   function runAndClose(action: () => void) {
     action();
@@ -49,48 +65,53 @@ export function PresetMenu({ preset, onDone }: PresetMenuProps) {
       );
     case "overwrite":
       return (
-        <>
+        <SheetBody
+          footer={
+            <>
+              <Button
+                label="Overwrite"
+                onPress={() => runAndClose(() => overwritePreset(preset.id))}
+              />
+              <Button label="Cancel" variant="neutral" onPress={onDone} />
+            </>
+          }
+        >
           <Text>
-            Replace this preset with the current setup? This can’t be undone.
+            Replace “{preset.name}” with the current setup? This can’t be
+            undone.
           </Text>
-          <Button
-            label="Overwrite"
-            onPress={() => runAndClose(() => overwritePreset(preset.id))}
-          />
-          <Button label="Cancel" variant="tonal" onPress={onDone} />
-        </>
+        </SheetBody>
       );
     case "actions":
       return (
-        <View>
-          <ListButton
-            icon="pencil-outline"
-            title="Rename"
-            onPress={() => setPage("rename")}
-          />
-          <ListButton
-            icon="content-save-outline"
-            title="Overwrite with current setup"
-            onPress={() => setPage("overwrite")}
-          />
-          <ListButton
-            icon="arrow-up"
-            title="Move up"
-            disabled={index === 0}
-            onPress={() => runAndClose(() => movePreset(index, index - 1))}
-          />
-          <ListButton
-            icon="arrow-down"
-            title="Move down"
-            disabled={index === presets.length - 1}
-            onPress={() => runAndClose(() => movePreset(index, index + 1))}
-          />
-          <ListButton
-            icon="delete-outline"
-            title="Delete"
-            onPress={() => runAndClose(() => deletePreset(preset.id))}
-          />
-        </View>
+        <SheetBody>
+          <View>
+            <ListButton
+              icon="pencil-outline"
+              title="Rename"
+              onPress={() => setPage("rename")}
+            />
+            <ListButton
+              icon="content-save-outline"
+              title="Overwrite with current setup"
+              onPress={() => setPage("overwrite")}
+            />
+            {moves.map(({ icon, title, toIndex }) => (
+              <ListButton
+                key={title}
+                icon={icon}
+                title={title}
+                disabled={toIndex === index}
+                onPress={() => runAndClose(() => movePreset(index, toIndex))}
+              />
+            ))}
+            <ListButton
+              icon="delete-outline"
+              title="Delete"
+              onPress={() => runAndClose(() => deletePreset(preset.id))}
+            />
+          </View>
+        </SheetBody>
       );
   }
 }

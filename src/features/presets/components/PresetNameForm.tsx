@@ -1,10 +1,11 @@
 import { useAtomValue } from "jotai";
-import { useState } from "react";
+import { type PropsWithChildren, useState } from "react";
 
 import { presetsAtom } from "../../../atoms/currentPresetAtoms";
 import { deletedPresetsAtom } from "../../../atoms/presetDeletionAtoms";
 import { parsePresetName } from "../../../core/presets/presetName";
 import { Button } from "../../../ui/Button";
+import { SheetBody } from "../../../ui/SheetBody";
 import { TextField } from "../../../ui/TextField";
 import { useSheetAutoFocus } from "../../../ui/useSheetAutoFocus";
 
@@ -21,10 +22,11 @@ export function PresetNameForm({
   text,
   onChangeText,
   onSubmit,
-}: PresetNameFormProps) {
+  children,
+}: PropsWithChildren<PresetNameFormProps>) {
   const presets = useAtomValue(presetsAtom);
   const deletedPresets = useAtomValue(deletedPresetsAtom);
-  const inputRef = useSheetAutoFocus();
+  const autoFocusProps = useSheetAutoFocus();
   const [error, setError] = useState<string>();
 
   function editText(nextText: string) {
@@ -45,9 +47,10 @@ export function PresetNameForm({
   }
 
   return (
-    <>
+    <SheetBody footer={<Button label="Save" onPress={submitForm} />}>
+      {children}
       <TextField
-        ref={inputRef}
+        {...autoFocusProps}
         label="Name"
         value={text}
         onChangeText={editText}
@@ -57,7 +60,6 @@ export function PresetNameForm({
         selectTextOnFocus
         error={error}
       />
-      <Button label="Save" onPress={submitForm} />
-    </>
+    </SheetBody>
   );
 }

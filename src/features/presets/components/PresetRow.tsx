@@ -1,46 +1,32 @@
 import { useNavigation } from "@react-navigation/native";
 import { useSetAtom } from "jotai";
 import { memo, useState } from "react";
-import { StyleSheet } from "react-native";
-import Animated, {
-  type SharedValue,
-  useAnimatedStyle,
-} from "react-native-reanimated";
+import { StyleSheet, View } from "react-native";
 
 import { loadPresetAtom } from "../../../atoms/currentPresetAtoms";
 import { deletePresetAtom } from "../../../atoms/presetDeletionAtoms";
 import type { Preset } from "../../../models/Preset";
 import { spacing } from "../../../ui/spacing";
-import type { Drag } from "../hooks/useReorderGesture";
+import { CARD_GAP } from "../listGeometry";
 import { PresetCard } from "./PresetCard";
 import { SwipeToDelete } from "./SwipeToDelete";
 
-export const CARD_GAP = spacing.sm;
-
 interface PresetRowProps {
   preset: Preset;
-  index: number;
-  cardHeight: number;
-  drag: SharedValue<Drag | null>;
+  rowHeight: number;
+  isDragged: boolean;
+  /** How many rows it moves to open a gap for the dragged card. */
+  rowShift: number;
   onMeasureCard: (height: number) => void;
   onOpenMenu: (preset: Preset) => void;
 }
 
-/** Returns how many rows the row at `index` moves to open a gap for the dragged card. */
-function getRowShift(index: number, drag: Drag | null): number {
-  "worklet";
-  if (drag && index > drag.fromIndex && index <= drag.toIndex) {
-    return -1;
-  }
-  return drag && index < drag.fromIndex && index >= drag.toIndex ? 1 : 0;
-}
-
 export const PresetRow = memo(function PresetRow({
   preset,
-  index,
-  cardHeight,
+  rowHeight,
+  isDragged,
+  rowShift,
   onMeasureCard,
-  drag,
   onOpenMenu,
 }: PresetRowProps) {
   const navigation = useNavigation();
@@ -48,12 +34,11 @@ export const PresetRow = memo(function PresetRow({
   const deletePreset = useSetAtom(deletePresetAtom);
   // The card moves with a swipe, so its release would otherwise count as a press.
   const [isSwiping, setIsSwiping] = useState(false);
-  const dragStyle = useAnimatedStyle(() => ({
-    opacity: drag.get()?.fromIndex === index ? 0 : 1,
-    transform: [
-      { translateY: getRowShift(index, drag.get()) * (cardHeight + CARD_GAP) },
-    ],
-  }));
+  const layout = {
+    height: rowHeight,
+    opacity: isDragged ? 0 : 1,
+    transform: [{ translateY: rowShift * rowHeight }],
+  };
 
   function handleLoad() {
     loadPreset(preset);
@@ -61,28 +46,24 @@ export const PresetRow = memo(function PresetRow({
   }
 
   return (
-    <Animated.View
-      testID="preset-card"
-      // A cancelled swipe reports no close.
-      onTouchStart={() => setIsSwiping(false)}
-      style={[styles.row, dragStyle]}
-    >
+    <View testID="preset-card" style={[styles.row, layout]}>
       <SwipeToDelete
+        isSwiping={isSwiping}
         onSwipingChange={setIsSwiping}
         onDelete={() => deletePreset(preset.id)}
       >
         <PresetCard
           preset={preset}
-          minHeight={cardHeight}
+          minHeight={rowHeight - CARD_GAP}
           onMeasure={onMeasureCard}
           onLoad={isSwiping ? undefined : handleLoad}
           onOpenMenu={isSwiping ? undefined : () => onOpenMenu(preset)}
         />
       </SwipeToDelete>
-    </Animated.View>
+    </View>
   );
 });
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: spacing.lg, paddingBottom: CARD_GAP },
+  row: { paddingHorizontal: spacing.lg },
 });

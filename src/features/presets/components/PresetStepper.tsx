@@ -1,5 +1,5 @@
 import { useAtomValue, useSetAtom } from "jotai";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import {
   currentPresetIndexAtom,
@@ -8,16 +8,26 @@ import {
   stepPresetAtom,
 } from "../../../atoms/currentPresetAtoms";
 import { IconButton } from "../../../ui/IconButton";
+import { sizes } from "../../../ui/spacing";
 import { Text } from "../../../ui/Text";
 import { MAX_COMPACT_FONT_SCALE } from "../../../ui/theme";
+import { Touchable } from "../../../ui/Touchable";
 import { useAnnouncement } from "../../../ui/useAnnouncement";
 
-export function PresetStepper() {
+/** A longer name needs the smaller type to fit in two lines. */
+const MAX_LARGE_NAME_LENGTH = 28;
+
+interface PresetStepperProps {
+  onPressName: () => void;
+}
+
+export function PresetStepper({ onPressName }: PresetStepperProps) {
   const presets = useAtomValue(presetsAtom);
   const index = useAtomValue(currentPresetIndexAtom);
   const isEdited = useAtomValue(isPresetEditedAtom);
   const stepPreset = useSetAtom(stepPresetAtom);
   const preset = presets[index];
+  const name = preset?.name ?? "No preset";
   const isEmpty = presets.length === 0;
   const position = preset
     ? `${index + 1} of ${presets.length}`
@@ -31,17 +41,24 @@ export function PresetStepper() {
         icon="chevron-left"
         label="Previous preset"
         disabled={isEmpty}
+        isRepeatable
         onPress={() => stepPreset(-1)}
+        style={styles.arrow}
       />
-      <View accessible role="heading" style={styles.texts}>
+      <Touchable
+        accessibilityHint="Opens the presets"
+        onPress={onPressName}
+        style={styles.texts}
+      >
         <Text
           testID="preset-name"
-          variant="title"
+          variant={name.length > MAX_LARGE_NAME_LENGTH ? "title" : "button"}
           centered
-          numberOfLines={1}
+          numberOfLines={2}
+          adjustsFontSizeToFit
           maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         >
-          {preset?.name ?? "No preset"}
+          {name}
         </Text>
         {!isEmpty && (
           <Text
@@ -54,18 +71,21 @@ export function PresetStepper() {
             {isEdited ? `${position} · edited` : position}
           </Text>
         )}
-      </View>
+      </Touchable>
       <IconButton
         testID="preset-next"
         icon="chevron-right"
         label="Next preset"
         disabled={isEmpty}
+        isRepeatable
         onPress={() => stepPreset(1)}
+        style={styles.arrow}
       />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  texts: { flex: 1 },
+  texts: { flex: 1, justifyContent: "center", minHeight: sizes.touchTarget },
+  arrow: { width: 44 },
 });

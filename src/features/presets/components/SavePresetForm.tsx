@@ -38,13 +38,12 @@ export function SavePresetForm({ onDone }: SavePresetFormProps) {
     );
   }
   return (
-    <>
+    <PresetNameForm
+      text={nameText}
+      onChangeText={setNameText}
+      onSubmit={handleSubmit}
+    >
       <Text color="onSurfaceVariant">{describeState(state)}</Text>
-      <PresetNameForm
-        text={nameText}
-        onChangeText={setNameText}
-        onSubmit={handleSubmit}
-      />
-    </>
+    </PresetNameForm>
   );
 }

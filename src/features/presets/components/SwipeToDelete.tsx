@@ -1,55 +1,83 @@
 import type { PropsWithChildren } from "react";
-import { StyleSheet } from "react-native";
-import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
+import { StyleSheet, View } from "react-native";
+import { GestureDetector, usePanGesture } from "react-native-gesture-handler";
+import Animated, {
+  ReduceMotion,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
 
 import { Card } from "../../../ui/Card";
 import { Icon } from "../../../ui/Icon";
-import { radius, spacing } from "../../../ui/spacing";
+import { radius, sizes, spacing } from "../../../ui/spacing";
 
-const DELETE_THRESHOLD = 96;
-
-/** Critically damped. The default spring takes over half a second to come to rest. */
-const SPRING = { mass: 1, stiffness: 1600, damping: 80 };
+const DELETE_DISTANCE = 96;
+const ACTIVATION_DISTANCE = 10;
+/** Never skipped: it also outlasts the press event of the release. */
+const SETTLE_ANIMATION = { duration: 140, reduceMotion: ReduceMotion.Never };
 
 interface SwipeToDeleteProps {
+  isSwiping: boolean;
   onSwipingChange: (isSwiping: boolean) => void;
   onDelete: () => void;
 }
 
-function renderDeleteBackground() {
-  return (
-    <Card color="error" style={styles.background}>
-      <Icon source="delete-outline" color="onError" />
-    </Card>
-  );
-}
-
 export function SwipeToDelete({
+  isSwiping,
   onSwipingChange,
   onDelete,
   children,
 }: PropsWithChildren<SwipeToDeleteProps>) {
+  const offsetX = useSharedValue(0);
+  const offsetStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: offsetX.get() }],
+  }));
+
+  const gesture = usePanGesture({
+    // Only leftward: a rightward drag is iOS's back swipe, and a vertical one scrolls.
+    activeOffsetX: -ACTIVATION_DISTANCE,
+    failOffsetX: ACTIVATION_DISTANCE,
+    failOffsetY: [-2 * ACTIVATION_DISTANCE, 2 * ACTIVATION_DISTANCE],
+    onActivate: () => scheduleOnRN(onSwipingChange, true),
+    onUpdate: (event) => offsetX.set(Math.min(0, event.translationX)),
+    onDeactivate: (event) => {
+      if (!event.canceled && offsetX.get() <= -DELETE_DISTANCE) {
+        offsetX.set(
+          withTiming(-sizes.maxContentWidth, SETTLE_ANIMATION, () =>
+            scheduleOnRN(onDelete),
+          ),
+        );
+      } else {
+        offsetX.set(
+          withTiming(0, SETTLE_ANIMATION, () =>
+            scheduleOnRN(onSwipingChange, false),
+          ),
+        );
+      }
+    },
+  });
+
   return (
-    <Swipeable
-      renderRightActions={renderDeleteBackground}
-      animationOptions={SPRING}
-      rightThreshold={DELETE_THRESHOLD}
-      onSwipeableOpenStartDrag={() => onSwipingChange(true)}
-      onSwipeableClose={() => onSwipingChange(false)}
-      onSwipeableOpen={onDelete}
-      containerStyle={styles.container}
-    >
-      {children}
-    </Swipeable>
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View collapsable={false} style={styles.container}>
+        {isSwiping && (
+          <Card color="error" style={styles.background}>
+            <Icon source="delete-outline" color="onError" />
+          </Card>
+        )}
+        <Animated.View style={offsetStyle}>{children}</Animated.View>
+      </View>
+    </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { borderRadius: radius.lg },
+  container: { overflow: "hidden", borderRadius: radius.lg },
   background: {
-    flex: 1,
-    // Otherwise it shows through the anti-aliased corners of the card.
-    margin: 1,
+    position: "absolute",
+    inset: 0,
     alignItems: "flex-end",
     justifyContent: "center",
     paddingEnd: spacing.xl,

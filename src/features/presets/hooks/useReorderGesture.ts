@@ -14,23 +14,16 @@ import { scheduleOnRN } from "react-native-worklets";
 
 import { movePresetAtom } from "../../../atoms/presetEditAtoms";
 import type { Preset } from "../../../models/Preset";
+import { CARD_GAP, type ListGeometry, type Move } from "../listGeometry";
 
 const AUTOSCROLL_ZONE_HEIGHT = 64;
 const MAX_AUTOSCROLL_PER_MS = 0.9;
 
-export interface Drag {
-  fromIndex: number;
-  toIndex: number;
+interface Drag extends Move {
   /** In the list's viewport. */
   fingerY: number;
   /** From the top of the dragged card to the finger. */
   fingerOffsetY: number;
-}
-
-interface ListGeometry {
-  rowCount: number;
-  rowHeight: number;
-  viewportHeight: number;
 }
 
 /** Returns -1 at the top edge, 1 at the bottom edge and 0 outside both zones. */
@@ -57,7 +50,9 @@ export function useReorderGesture({
   const scrollY = useSharedValue(0);
   const touchDownY = useSharedValue(0);
   const drag = useSharedValue<Drag | null>(null);
-  const [draggedIndex, setDraggedIndex] = useState<number | null>(null);
+  const draggedCardY = useSharedValue(0);
+  // React state, so that one commit both reorders the rows and ends their shifts.
+  const [move, setMove] = useState<Move | null>(null);
 
   const handleScroll = useAnimatedScrollHandler((event) => {
     // During a drag the autoscroll owns the offset, and these events lag behind it.
@@ -70,27 +65,35 @@ export function useReorderGesture({
     "worklet";
     const cardY =
       scrollY.get() + clamp(fingerY, 0, viewportHeight) - current.fingerOffsetY;
-    drag.set({
-      ...current,
-      fingerY,
-      toIndex: clamp(Math.round(cardY / rowHeight), 0, rowCount - 1),
-    });
+    const toIndex = clamp(Math.round(cardY / rowHeight), 0, rowCount - 1);
+    if (toIndex !== drag.get()?.toIndex) {
+      scheduleOnRN(setMove, { fromIndex: current.fromIndex, toIndex });
+    }
+    drag.set({ ...current, fingerY, toIndex });
+    draggedCardY.set(fingerY - current.fingerOffsetY);
   };
 
   function finishDrag(fromIndex: number, toIndex: number) {
     movePreset(fromIndex, toIndex);
-    setDraggedIndex(null);
-    drag.set(null);
+    setMove(null);
+  }
+
+  function scrollToOffset(offset: number) {
+    scrollY.set(offset);
+    listRef.current?.scrollToOffset({ offset, animated: false });
   }
 
   const gesture = usePanGesture({
     activeOffsetY: [-4, 4],
+    // A sideways drag this near the edge is the system's back swipe.
+    failOffsetX: [-12, 12],
     maxPointers: 1,
     onBegin: (event) => touchDownY.set(event.y),
     onActivate: (event) => {
       const contentY = scrollY.get() + touchDownY.get();
       const fromIndex = Math.floor(contentY / rowHeight);
-      if (fromIndex >= 0 && fromIndex < rowCount) {
+      const isOnCard = contentY % rowHeight < rowHeight - CARD_GAP;
+      if (isOnCard && fromIndex >= 0 && fromIndex < rowCount) {
         moveDrag(
           {
             fromIndex,
@@ -100,7 +103,6 @@ export function useReorderGesture({
           },
           event.y,
         );
-        scheduleOnRN(setDraggedIndex, fromIndex);
       }
     },
     onUpdate: (event) => {
@@ -112,6 +114,7 @@ export function useReorderGesture({
     onDeactivate: (event) => {
       const current = drag.get();
       if (current) {
+        drag.set(null);
         scheduleOnRN(
           finishDrag,
           current.fromIndex,
@@ -137,8 +140,16 @@ export function useReorderGesture({
   }, false);
 
   useEffect(() => {
-    autoscroll.setActive(draggedIndex !== null);
-  }, [autoscroll, draggedIndex]);
+    autoscroll.setActive(move !== null);
+  }, [autoscroll, move]);
 
-  return { gesture, listRef, handleScroll, drag, draggedIndex };
+  return {
+    gesture,
+    listRef,
+    handleScroll,
+    getScrollOffset: () => scrollY.get(),
+    scrollToOffset,
+    draggedCardY,
+    move,
+  };
 }

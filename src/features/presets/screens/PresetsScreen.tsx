@@ -27,7 +27,6 @@ export function PresetsScreen() {
 
   return (
     <Screen
-      title="Presets"
       scrollable={false}
       footer={
         <Button

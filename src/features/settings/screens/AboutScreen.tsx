@@ -4,8 +4,9 @@ import { Screen } from "../../../ui/Screen";
 import { SectionHeader } from "../../../ui/SectionHeader";
 import { spacing } from "../../../ui/spacing";
 import { Text } from "../../../ui/Text";
-import { APP_NAME_AND_VERSION } from "../appInfo";
+import { APP_NAME_AND_VERSION, PRIVACY_POLICY_URL } from "../appInfo";
 import { LicenseRow } from "../components/LicenseRow";
+import { PrivacyPolicyLink } from "../components/PrivacyPolicyLink";
 import licenses from "../licenses.json";
 
 const LICENSE_ROWS = licenses
@@ -14,7 +15,7 @@ const LICENSE_ROWS = licenses
 
 export function AboutScreen() {
   return (
-    <Screen title="About" scrollable={false}>
+    <Screen scrollable={false}>
       <FlatList
         data={LICENSE_ROWS}
         keyExtractor={({ name }) => name}
@@ -30,6 +31,7 @@ export function AboutScreen() {
               anywhere. Your settings and presets stay on your phone, and leave
               it only in your own backup or phone-to-phone transfer.
             </Text>
+            <PrivacyPolicyLink url={PRIVACY_POLICY_URL} />
             <SectionHeader title="Open-source licences" />
           </View>
         }

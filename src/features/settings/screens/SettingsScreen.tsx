@@ -5,6 +5,7 @@ import { switchDecimalsAtom } from "../../../atoms/currentPresetAtoms";
 import { hasHapticsAtom } from "../../../atoms/deviceAtoms";
 import {
   countInAtom,
+  createSettingAtom,
   decimalBpmAtom,
   hapticsEnabledAtom,
   keepAwakeEnabledAtom,
@@ -25,6 +26,8 @@ import { APP_NAME_AND_VERSION } from "../appInfo";
 
 const THEME_LABELS = { light: "Light", dark: "Dark", system: "System" };
 
+const mixWithOthersAtom = createSettingAtom("mixWithOthers");
+
 export function SettingsScreen() {
   const navigation = useNavigation();
   const [theme, setTheme] = useAtom(themeSettingAtom);
@@ -34,10 +37,11 @@ export function SettingsScreen() {
   const [countIn, setCountIn] = useAtom(countInAtom);
   const [keepAwake, setKeepAwake] = useAtom(keepAwakeEnabledAtom);
   const [haptics, setHaptics] = useAtom(hapticsEnabledAtom);
+  const [mixWithOthers, setMixWithOthers] = useAtom(mixWithOthersAtom);
   const hasHaptics = useAtomValue(hasHapticsAtom);
 
   return (
-    <Screen title="Settings">
+    <Screen>
       <SectionHeader title="Theme" />
       <SegmentedControl
         label="Theme"
@@ -87,6 +91,14 @@ export function SettingsScreen() {
         caption="Only while the metronome plays"
         value={keepAwake}
         onChange={setKeepAwake}
+      />
+      <SwitchRow
+        testID="setting-mix"
+        icon="music-box-multiple-outline"
+        title="Play with other apps"
+        caption="Keep clicking when you start music"
+        value={mixWithOthers}
+        onChange={setMixWithOthers}
       />
       {hasHaptics && (
         <SwitchRow

@@ -1,15 +1,15 @@
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Icon } from "../../../ui/Icon";
 import { radius, sizes, spacing } from "../../../ui/spacing";
 import { Text } from "../../../ui/Text";
 import { useTheme } from "../../../ui/ThemeProvider";
 import { Touchable } from "../../../ui/Touchable";
+import { useIsShortWindow } from "../../../ui/useIsShortWindow";
 
 const BACKSPACE = "⌫";
 const PORTRAIT_ROWS = ["123", "456", "789", `.0${BACKSPACE}`];
 const LANDSCAPE_ROWS = [`12345${BACKSPACE}`, "67890."];
-const MIN_PORTRAIT_HEIGHT = 500;
 const KEY_LABELS: Record<string, string> = {
   ".": "Decimal point",
   [BACKSPACE]: "Backspace",
@@ -22,31 +22,29 @@ interface KeypadProps {
 
 export function Keypad({ onType, onBackspace }: KeypadProps) {
   const { colors } = useTheme();
-  const { height } = useWindowDimensions();
+  const rows = useIsShortWindow() ? LANDSCAPE_ROWS : PORTRAIT_ROWS;
   return (
     <View style={styles.keypad}>
-      {(height < MIN_PORTRAIT_HEIGHT ? LANDSCAPE_ROWS : PORTRAIT_ROWS).map(
-        (row) => (
-          <View key={row} style={styles.row}>
-            {Array.from(row, (key) => (
-              <Touchable
-                key={key}
-                aria-label={KEY_LABELS[key] ?? key}
-                onPress={() =>
-                  key === BACKSPACE ? onBackspace() : onType(key)
-                }
-                style={[styles.key, { backgroundColor: colors.surfaceHigh }]}
-              >
-                {key === BACKSPACE ? (
-                  <Icon source="backspace-outline" color="onSurface" />
-                ) : (
-                  <Text variant="input">{key}</Text>
-                )}
-              </Touchable>
-            ))}
-          </View>
-        ),
-      )}
+      {rows.map((row) => (
+        <View key={row} style={styles.row}>
+          {Array.from(row, (key) => (
+            <Touchable
+              key={key}
+              isRepeatable
+              cancelable={false}
+              aria-label={KEY_LABELS[key] ?? key}
+              onPress={() => (key === BACKSPACE ? onBackspace() : onType(key))}
+              style={[styles.key, { backgroundColor: colors.surfaceHigh }]}
+            >
+              {key === BACKSPACE ? (
+                <Icon source="backspace-outline" color="onSurface" />
+              ) : (
+                <Text variant="input">{key}</Text>
+              )}
+            </Touchable>
+          ))}
+        </View>
+      ))}
     </View>
   );
 }

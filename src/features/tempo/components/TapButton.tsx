@@ -1,43 +1,30 @@
 import { useAtomValue, useSetAtom } from "jotai";
-import { useRef } from "react";
-import { type GestureResponderEvent, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { isTempoLockedAtom, tapTempoAtom } from "../../../atoms/tempoAtoms";
 import { Button } from "../../../ui/Button";
+import { useTouchDown } from "../../../ui/useTouchDown";
 
 export function TapButton() {
   const isLocked = useAtomValue(isTempoLockedAtom);
   const tapTempo = useSetAtom(tapTempoAtom);
-  const hasPressedIn = useRef(false);
-
-  // The event's own timestamp excludes any delay on the JavaScript thread.
-  function handlePressIn(event: GestureResponderEvent) {
-    hasPressedIn.current = true;
-    tapTempo(event.timeStamp);
-  }
-
-  // A screen reader activates the button without a press-in.
-  function handlePress(event: GestureResponderEvent) {
-    if (!hasPressedIn.current) {
-      tapTempo(event.timeStamp);
-    }
-    hasPressedIn.current = false;
-  }
-
+  const touchProps = useTouchDown({
+    onTouchDown: tapTempo,
+    onActivate: tapTempo,
+  });
   return (
     <Button
       testID="tap-button"
       label="Tap"
       aria-label="Tap tempo"
-      variant="tonal"
+      variant="neutral"
       disabled={isLocked}
-      onPressIn={handlePressIn}
-      onPress={handlePress}
+      {...touchProps}
       style={styles.button}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  button: { minWidth: "33%" },
+  button: { flex: 1 },
 });

@@ -1,9 +1,15 @@
+import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { isTempoLockedAtom } from "../../../atoms/tempoAtoms";
 import { spacing } from "../../../ui/spacing";
 import { useLayoutSize } from "../../../ui/useLayoutSize";
-import { getTempoLayout, WHEEL_DIAMETER_RANGE } from "../tempoLayout";
+import {
+  getMaxTempoHeight,
+  getTempoLayout,
+  WHEEL_DIAMETER_RANGE,
+} from "../tempoLayout";
 import { StepButtons } from "./StepButtons";
 import { TempoReadout } from "./TempoReadout";
 import { TempoWheel } from "./TempoWheel";
@@ -20,8 +26,10 @@ interface TempoControlProps {
 
 export function TempoControl({ overlay, onPressNumber }: TempoControlProps) {
   const [size, handleLayout] = useLayoutSize();
+  const hasButtons = !useAtomValue(isTempoLockedAtom);
   const { diameter, buttonPosition, buttonWidth } = getTempoLayout(
     size ?? { width: 0, height: 0 },
+    hasButtons,
   );
   const readoutWidth =
     diameter * (overlay ? READOUT_RATIO_WITH_OVERLAY : READOUT_RATIO);
@@ -29,41 +37,50 @@ export function TempoControl({ overlay, onPressNumber }: TempoControlProps) {
   return (
     <View
       onLayout={handleLayout}
-      style={[styles.area, !size && styles.unmeasured]}
+      style={[
+        styles.area,
+        size ? { maxHeight: getMaxTempoHeight(size.width) } : styles.unmeasured,
+      ]}
     >
       <View style={styles.centeredLayer}>
         <View>
-          <TempoWheel diameter={diameter} />
+          <TempoWheel diameter={diameter} hasFadedTicks={Boolean(overlay)} />
           <View style={styles.overlay}>{overlay}</View>
           <View style={styles.centeredLayer}>
             <TempoReadout width={readoutWidth} onPress={onPressNumber} />
           </View>
         </View>
-        <View
-          style={
-            isBeside
-              ? [styles.centeredLayer, styles.buttonsBeside]
-              : styles.buttonsBelow
-          }
-        >
-          <StepButtons
-            direction="down"
-            width={buttonWidth}
-            flexDirection={isBeside ? "column" : "row"}
-          />
-          <StepButtons
-            direction="up"
-            width={buttonWidth}
-            flexDirection={isBeside ? "column" : "row-reverse"}
-          />
-        </View>
+        {hasButtons && (
+          <View
+            style={
+              isBeside
+                ? [styles.centeredLayer, styles.buttonsBeside]
+                : styles.buttonsBelow
+            }
+          >
+            <StepButtons
+              direction="down"
+              width={buttonWidth}
+              flexDirection={isBeside ? "column" : "row"}
+            />
+            <StepButtons
+              direction="up"
+              width={buttonWidth}
+              flexDirection={isBeside ? "column" : "row-reverse"}
+            />
+          </View>
+        )}
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  area: { flexGrow: 1, minHeight: WHEEL_DIAMETER_RANGE.min },
+  area: {
+    flexGrow: 3,
+    flexBasis: WHEEL_DIAMETER_RANGE.min,
+    marginVertical: "auto",
+  },
   unmeasured: { opacity: 0 },
   // Absolute, so that the wheel's size never feeds back into the measured area.
   centeredLayer: {

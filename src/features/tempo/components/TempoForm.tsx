@@ -8,11 +8,16 @@ import { formatBpm, parseBpm } from "../../../core/tempo/bpm";
 import { BPM_RANGE } from "../../../models/limits";
 import { Button } from "../../../ui/Button";
 import { ErrorText } from "../../../ui/ErrorText";
+import { SheetBody } from "../../../ui/SheetBody";
 import { Text } from "../../../ui/Text";
 import { typography } from "../../../ui/theme";
 import { useTheme } from "../../../ui/ThemeProvider";
+import { useIsShortWindow } from "../../../ui/useIsShortWindow";
 import { useSheetAutoFocus } from "../../../ui/useSheetAutoFocus";
 import { Keypad } from "./Keypad";
+
+/** More than any valid tempo has, so that a mistake stays visible. */
+const MAX_TEXT_LENGTH = 7;
 
 interface TempoFormProps {
   onDone: () => void;
@@ -23,15 +28,25 @@ export function TempoForm({ onDone }: TempoFormProps) {
   const currentBpm = useAtomValue(displayedBpmAtom);
   const decimalBpm = useAtomValue(decimalBpmAtom);
   const enterBpm = useSetAtom(enterBpmAtom);
-  const inputRef = useSheetAutoFocus();
+  const isShortWindow = useIsShortWindow();
+  const autoFocusProps = useSheetAutoFocus();
   const [text, setText] = useState("");
-  const [submittedText, setSubmittedText] = useState<string>();
+  const [error, setError] = useState<string>();
   const bpm = parseBpm(text);
   const enablesDecimals =
     bpm.isValid && !decimalBpm && !Number.isInteger(bpm.value);
 
+  function editText(nextText: string) {
+    if (nextText.trim().length > MAX_TEXT_LENGTH) {
+      setError("That is too long for a tempo");
+    } else {
+      setText(nextText);
+      setError(undefined);
+    }
+  }
+
   function submitForm() {
-    setSubmittedText(text);
+    setError(bpm.message);
     if (bpm.isValid) {
       enterBpm(bpm.value);
       onDone();
@@ -39,14 +54,26 @@ export function TempoForm({ onDone }: TempoFormProps) {
   }
 
   return (
-    <>
-      <View>
+    <SheetBody
+      style={isShortWindow && styles.columns}
+      footer={
+        <Button
+          label={
+            enablesDecimals
+              ? `Set ${formatBpm(bpm.value)} and turn on decimals`
+              : "Set tempo"
+          }
+          onPress={submitForm}
+        />
+      }
+    >
+      <View style={isShortWindow && styles.inputColumn}>
         {/* An input, so that a hardware keyboard and paste work beside the keypad. */}
         <TextInput
-          ref={inputRef}
+          {...autoFocusProps}
           aria-label="Tempo in BPM"
           value={text}
-          onChangeText={setText}
+          onChangeText={editText}
           onSubmitEditing={submitForm}
           placeholder={formatBpm(currentBpm, { padTenths: decimalBpm })}
           placeholderTextColor={colors.outline}
@@ -57,27 +84,21 @@ export function TempoForm({ onDone }: TempoFormProps) {
           caretHidden
           style={[styles.input, { color: colors.onSurface }]}
         />
-        {!bpm.isValid && text === submittedText ? (
-          <ErrorText message={bpm.message} centered />
+        {error ? (
+          <ErrorText message={error} centered />
         ) : (
           <Text variant="caption" color="onSurfaceVariant" centered>
             {BPM_RANGE.min} to {BPM_RANGE.max} BPM
           </Text>
         )}
       </View>
-      <Keypad
-        onType={(character) => setText((previous) => previous + character)}
-        onBackspace={() => setText((previous) => previous.slice(0, -1))}
-      />
-      <Button
-        label={
-          enablesDecimals
-            ? `Set ${formatBpm(bpm.value)} and turn on decimals`
-            : "Set tempo"
-        }
-        onPress={submitForm}
-      />
-    </>
+      <View style={isShortWindow && styles.keypadColumn}>
+        <Keypad
+          onType={(character) => editText(text + character)}
+          onBackspace={() => editText(text.slice(0, -1))}
+        />
+      </View>
+    </SheetBody>
   );
 }
 
@@ -87,7 +108,8 @@ const styles = StyleSheet.create({
     fontVariant: ["tabular-nums"],
     textAlign: "center",
     padding: 0,
-    outlineWidth: 0,
-    outlineStyle: "solid",
   },
+  columns: { flexDirection: "row", alignItems: "center" },
+  inputColumn: { flex: 2 },
+  keypadColumn: { flex: 3 },
 });

@@ -1,4 +1,5 @@
 import { useAtomValue } from "jotai";
+import { useRef } from "react";
 import { StyleSheet } from "react-native";
 
 import { decimalBpmAtom } from "../../../atoms/settingsAtoms";
@@ -29,10 +30,24 @@ export function TempoReadout({ width, onPress }: TempoReadoutProps) {
   const captionLines = useTempoCaption();
   const bpmText = formatBpm(bpm, { padTenths });
   const [whole, tenths] = bpmText.split(".");
+  const bpmAtPressIn = useRef<number | null>(null);
+
+  // On Android, a turn of the wheel that begins on the number also ends as a press.
+  function handlePress() {
+    const hasTurned = !isLocked && (bpmAtPressIn.current ?? bpm) !== bpm;
+    bpmAtPressIn.current = null;
+    if (!hasTurned) {
+      onPress();
+    }
+  }
+
   return (
     <Touchable
       aria-label={`${bpmText} ${captionLines[0]}, ${isLocked ? "edit ramp" : "type a tempo"}`}
-      onPress={onPress}
+      onPressIn={() => {
+        bpmAtPressIn.current = bpm;
+      }}
+      onPress={handlePress}
       style={[styles.readout, { width }]}
     >
       <Text

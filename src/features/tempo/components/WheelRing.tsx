@@ -1,4 +1,4 @@
-import Svg, { Circle, Line } from "react-native-svg";
+import Svg, { Circle, Path } from "react-native-svg";
 
 import {
   DEGREES_PER_NOTCH,
@@ -19,12 +19,42 @@ const TICK_INDEXES = Array.from(
   (_, index) => index + 1,
 );
 
-interface WheelRingProps {
-  isEnabled: boolean;
+const FADED_TICK_OPACITY = 0.3;
+
+function createTickPath(indexes: number[], halfLength: number): string {
+  function formatPoint(index: number, radius: number) {
+    const radians = (index * DEGREES_PER_NOTCH * Math.PI) / 180;
+    return `${(radius * Math.sin(radians)).toFixed(2)} ${(-radius * Math.cos(radians)).toFixed(2)}`;
+  }
+  return indexes
+    .map(
+      (index) =>
+        `M${formatPoint(index, RING_RADIUS - halfLength)}L${formatPoint(index, RING_RADIUS + halfLength)}`,
+    )
+    .join("");
 }
 
-export function WheelRing({ isEnabled }: WheelRingProps) {
+const MINOR_TICKS = createTickPath(
+  TICK_INDEXES.filter((index) => index % MAJOR_TICK_INTERVAL !== 0),
+  3,
+);
+const MAJOR_TICKS = createTickPath(
+  TICK_INDEXES.filter((index) => index % MAJOR_TICK_INTERVAL === 0),
+  6,
+);
+
+interface WheelRingProps {
+  isEnabled: boolean;
+  hasFadedTicks: boolean;
+}
+
+export function WheelRing({ isEnabled, hasFadedTicks }: WheelRingProps) {
   const { colors } = useTheme();
+  const tickProps = {
+    strokeWidth: 1.25,
+    strokeLinecap: "round",
+    opacity: hasFadedTicks ? FADED_TICK_OPACITY : 1,
+  } as const;
   return (
     <Svg width="100%" height="100%" viewBox="-100 -100 200 200">
       <Circle
@@ -33,23 +63,14 @@ export function WheelRing({ isEnabled }: WheelRingProps) {
         strokeWidth={RING_WIDTH}
         fill="none"
       />
-      {TICK_INDEXES.map((index) => {
-        const isMajor = index % MAJOR_TICK_INTERVAL === 0;
-        const halfLength = isMajor ? 6 : 3;
-        return (
-          <Line
-            key={index}
-            y1={-RING_RADIUS - halfLength}
-            y2={-RING_RADIUS + halfLength}
-            transform={`rotate(${index * DEGREES_PER_NOTCH})`}
-            stroke={
-              isMajor && isEnabled ? colors.outline : colors.outlineVariant
-            }
-            strokeWidth={1.25}
-            strokeLinecap="round"
-          />
-        );
-      })}
+      <Path {...tickProps} d={MINOR_TICKS} stroke={colors.outlineVariant} />
+      <Path
+        {...tickProps}
+        d={MAJOR_TICKS}
+        stroke={
+          isEnabled && !hasFadedTicks ? colors.outline : colors.outlineVariant
+        }
+      />
       <Circle
         cy={-RING_RADIUS}
         r={KNOB_RADIUS}

@@ -7,9 +7,11 @@ import { parseTrainerForm } from "../../../core/trainer/trainerForm";
 import { END_BEHAVIOURS } from "../../../models/Trainer";
 import { Button } from "../../../ui/Button";
 import { SegmentedControl } from "../../../ui/SegmentedControl";
+import { SheetBody } from "../../../ui/SheetBody";
 import { spacing } from "../../../ui/spacing";
 import { Text } from "../../../ui/Text";
 import { TextField } from "../../../ui/TextField";
+import { useIsShortWindow } from "../../../ui/useIsShortWindow";
 import { useTrainerDraft } from "../hooks/useTrainerDraft";
 import { RampSummary } from "./RampSummary";
 
@@ -28,6 +30,7 @@ interface TrainerFormProps {
 
 export function TrainerForm({ onDone }: TrainerFormProps) {
   const startTrainer = useSetAtom(startTrainerAtom);
+  const isShortWindow = useIsShortWindow();
   const [values, editValues] = useTrainerDraft();
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const { trainer, errors } = parseTrainerForm(values);
@@ -41,10 +44,15 @@ export function TrainerForm({ onDone }: TrainerFormProps) {
   }
 
   return (
-    <>
+    <SheetBody
+      footer={<Button label="Start" icon="play" onPress={submitForm} />}
+    >
       <View style={styles.fields}>
         {FIELDS.map(({ name, label, inputMode }) => (
-          <View key={name} style={styles.field}>
+          <View
+            key={name}
+            style={[styles.field, isShortWindow && styles.narrowField]}
+          >
             <TextField
               label={label}
               inputMode={inputMode}
@@ -70,13 +78,13 @@ export function TrainerForm({ onDone }: TrainerFormProps) {
         />
       </View>
       <RampSummary trainer={trainer} />
-      <Button label="Start" icon="play" onPress={submitForm} />
-    </>
+    </SheetBody>
   );
 }
 
 const styles = StyleSheet.create({
   fields: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
   field: { flexGrow: 1, flexBasis: "40%" },
+  narrowField: { flexBasis: "20%" },
   endBehaviour: { gap: spacing.xs },
 });

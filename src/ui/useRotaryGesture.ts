@@ -1,22 +1,31 @@
-import { useSetAtom } from "jotai";
 import { usePanGesture } from "react-native-gesture-handler";
 import { useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
-import { turnWheelAtom } from "../../../atoms/tempoAtoms";
 import {
   beginTracking,
   updateTracking,
   type WheelPoint,
-} from "../../../core/tempo/wheelTracking";
+} from "../core/tempo/wheelTracking";
 
-const INITIAL_ROTATION_DEGREES = 27;
+interface RotaryGestureOptions {
+  testID: string;
+  diameter: number;
+  degreesPerNotch: number;
+  isEnabled?: boolean;
+  onTurn: (stepCount: number) => void;
+}
 
 /** Tracks the finger on the UI thread and sends only whole steps to JavaScript. */
-export function useWheelGesture(diameter: number, isEnabled: boolean) {
-  const turnWheel = useSetAtom(turnWheelAtom);
+export function useRotaryGesture({
+  testID,
+  diameter,
+  degreesPerNotch,
+  isEnabled = true,
+  onTurn,
+}: RotaryGestureOptions) {
   const tracking = useSharedValue(beginTracking({ x: 0, y: 0 }));
-  const rotationDegrees = useSharedValue(INITIAL_ROTATION_DEGREES);
+  const rotationDegrees = useSharedValue(0);
 
   const normalizePoint = ({ x, y }: WheelPoint): WheelPoint => {
     "worklet";
@@ -31,21 +40,27 @@ export function useWheelGesture(diameter: number, isEnabled: boolean) {
   const handleMove = (event: WheelPoint) => {
     "worklet";
     const previous = tracking.get();
-    const next = updateTracking(previous, normalizePoint(event));
+    const next = updateTracking(
+      previous,
+      normalizePoint(event),
+      degreesPerNotch,
+    );
     tracking.set(next);
     rotationDegrees.set(
       rotationDegrees.get() + next.rotationDegrees - previous.rotationDegrees,
     );
     if (next.stepCount !== previous.stepCount) {
-      scheduleOnRN(turnWheel, next.stepCount - previous.stepCount);
+      scheduleOnRN(onTurn, next.stepCount - previous.stepCount);
     }
   };
 
   const gesture = usePanGesture({
-    testID: "bpm-wheel-gesture",
+    testID,
     enabled: isEnabled,
     minDistance: 1,
     maxPointers: 1,
+    // On Android the pan also receives touches on a button that is drawn over it.
+    cancelsJSResponder: false,
     onBegin: handleBegin,
     onActivate: handleMove,
     onUpdate: handleMove,

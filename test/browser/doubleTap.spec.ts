@@ -1,0 +1,109 @@
+import { expect, type Locator, type Page } from "@playwright/test";
+
+import { getCenter } from "../../scripts/browser/pointers";
+import { openApp, readStoredJson } from "../../scripts/browser/storedData";
+import {
+  getBackButton,
+  getButton,
+  getOption,
+  pressControls,
+  test,
+} from "./fixtures";
+
+/** Longer than the shield, and than any transition. */
+const SETTLE_MS = 1000;
+
+const PRESETS = Array.from({ length: 12 }, (_, index) => ({
+  id: `${index}`,
+  name: `Song ${index + 1}`,
+  state: { bpm: 60 + index },
+}));
+
+async function captureOutcome(page: Page) {
+  await page.waitForTimeout(SETTLE_MS);
+  const presets = await readStoredJson(page, "presets");
+  return {
+    settings: await readStoredJson(page, "settings"),
+    presets: presets.map(({ name, state }) => ({ name, state })),
+    headings: await page.getByRole("heading").allTextContents(),
+    isPlaying: await page.getByTestId("play-button").getAttribute("aria-label"),
+  };
+}
+
+/** The page's clock is paused, so a busy machine cannot lengthen the gap. */
+async function tapControl(page: Page, control: Locator, gapsMs: number[]) {
+  await control.click({ trial: true });
+  const { x, y } = await getCenter(control);
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + SETTLE_MS);
+  await page.touchscreen.tap(x, y);
+  for (const gapMs of gapsMs) {
+    await page.clock.runFor(gapMs);
+    await page.touchscreen.tap(x + 3, y - 3);
+  }
+  await page.clock.resume();
+}
+
+/** The last control is the one that is tapped twice. */
+const CASES = {
+  "Overwrite with current setup": [
+    "Presets",
+    "Options for Song 2",
+    /^Overwrite/,
+  ],
+  "the Subdivision chip": [/^Subdivision/],
+  "the Sound chip": [/^Sound/],
+  "the Trainer's X": ["Trainer", "Start", "Exit Trainer"],
+  "a preset's card": ["Presets", /^Load Song 2,/],
+  "Set tempo": [/type a tempo/, "9", "0", "Set tempo"],
+  "the Meter's Save": [/^Meter/, "Save"],
+  "the Trainer's Start": ["Trainer", "Start"],
+  "the number": [/type a tempo/],
+  Trainer: ["Trainer"],
+  "Move up": ["Presets", "Options for Song 4", "Move up"],
+  Undo: ["Presets", "Options for Song 4", "Delete", "Undo"],
+  Presets: ["Presets"],
+  Back: ["Presets", "Back"],
+};
+
+for (const [title, names] of Object.entries(CASES)) {
+  test(`a double tap on ${title} does what one tap does`, async ({ page }) => {
+    await page.clock.install();
+    const name = names.at(-1)!;
+    const control =
+      name === "Back"
+        ? getBackButton(page)
+        : getButton(page, name).or(getOption(page, name));
+    const outcomes = [];
+    for (const gapsMs of [[], [100], [300]]) {
+      await openApp(page, { presets: PRESETS, settings: {} });
+      await pressControls(page, names.slice(0, -1));
+      await tapControl(page, control, gapsMs);
+      outcomes.push(await captureOutcome(page));
+    }
+    expect(outcomes.slice(1)).toEqual([outcomes[0], outcomes[0]]);
+  });
+}
+
+test("a control that is meant to be tapped repeatedly loses no tap", async ({
+  page,
+}) => {
+  await page.clock.install();
+  await openApp(page, { presets: PRESETS });
+  for (const testId of ["preset-next", "bpm-up", "beat-cell-2"]) {
+    await tapControl(page, page.getByTestId(testId), [100]);
+  }
+  expect((await captureOutcome(page)).settings.lastState).toMatchObject({
+    bpm: 63,
+    accents: ["strong", "silent", "normal", "normal"],
+  });
+});
+
+test("a quick tap elsewhere counts", async ({ page }) => {
+  await openApp(page);
+  const points = [
+    await getCenter(getOption(page, "Drift")),
+    await getCenter(getButton(page, "Play")),
+  ];
+  for (const { x, y } of points) await page.touchscreen.tap(x, y);
+  await expect(getButton(page, "Stop")).toBeVisible();
+});
