@@ -1,4 +1,4 @@
-import type { AudioOutput } from "./pollCore";
+import type { AudioOutput, PollResult } from "./pollCore";
 import { pollCore } from "./pollCore";
 import type {
   CoreCall,
@@ -17,7 +17,10 @@ class ClickProcessor extends AudioWorkletProcessor implements AudioOutput {
   private isOpen = false;
   /** The context frame of the core's frame 0. Null before the first block. */
   private originFrame: number | null = null;
-  private heardContextTime = 0;
+  private timestamp = { heardContextTime: 0, uptimeMs: 0, receivedAtMs: 0 };
+  /** Both count from the latest request. */
+  private elapsedMs = 0;
+  private nextPollMs = Infinity;
 
   constructor({ processorOptions }: { processorOptions: ProcessorOptions }) {
     super();
@@ -41,10 +44,11 @@ class ClickProcessor extends AudioWorkletProcessor implements AudioOutput {
 
   getTimestamp(): OutputTimestamp | null {
     if (!this.isOpen) return null;
+    const { heardContextTime } = this.timestamp;
+    const heardFrame = (heardContextTime + this.elapsedMs / 1000) * sampleRate;
     return {
-      heardFrame:
-        this.heardContextTime * sampleRate - (this.originFrame ?? currentFrame),
-      isMeasured: this.heardContextTime > 0 && this.originFrame !== null,
+      heardFrame: heardFrame - (this.originFrame ?? currentFrame),
+      isMeasured: heardContextTime > 0 && this.originFrame !== null,
     };
   }
 
@@ -54,13 +58,37 @@ class ClickProcessor extends AudioWorkletProcessor implements AudioOutput {
       this.originFrame ??= currentFrame;
       channel.set(this.core.renderBlock(channel.length));
     }
+    this.pollIfDue();
     return true;
   }
 
-  private handleRequest(request: ProcessorRequest): ProcessorReply {
-    this.heardContextTime = request.heardContextTime;
-    const errorMessage = this.callCore(request.call);
-    return { ...pollCore(this.core, this, request.uptimeMs), errorMessage };
+  private handleRequest({
+    call,
+    ...timestamp
+  }: ProcessorRequest): ProcessorReply {
+    this.timestamp = { ...timestamp, receivedAtMs: Date.now() };
+    this.elapsedMs = 0;
+    const errorMessage = this.callCore(call);
+    return { ...this.runPoll(), errorMessage };
+  }
+
+  /** Like a phone's control thread, it sends events without waiting for a busy page to ask. */
+  private pollIfDue(): void {
+    // An AudioWorklet has no performance.now().
+    this.elapsedMs = Date.now() - this.timestamp.receivedAtMs;
+    if (this.elapsedMs < this.nextPollMs) return;
+    const { eventValues } = this.runPoll();
+    if (eventValues.length > 0) this.port.postMessage(eventValues);
+  }
+
+  private runPoll(): PollResult {
+    const result = pollCore(
+      this.core,
+      this,
+      this.timestamp.uptimeMs + this.elapsedMs,
+    );
+    this.nextPollMs = this.elapsedMs + (result.pollDelayMs ?? Infinity);
+    return result;
   }
 
   /** Returns the message of the core's error, if any. */

@@ -2,6 +2,7 @@ import { logError } from "../../src/core/logError";
 import { createClickNode } from "./createClickNode";
 import type {
   CoreCall,
+  ProcessorMessage,
   ProcessorReply,
   ProcessorRequest,
 } from "./processorProtocol";
@@ -13,6 +14,7 @@ interface ConnectionListener {
 }
 
 interface PendingCall {
+  call: CoreCall;
   resolve(reply: ProcessorReply): void;
   reject(error: unknown): void;
 }
@@ -22,11 +24,12 @@ export class ProcessorConnection {
   private readonly context = new AudioContext();
   private readonly lifetime = new AbortController();
   private readonly pendingCalls: PendingCall[] = [];
-  private readonly port: Promise<MessagePort>;
+  /** Calls wait in `pendingCalls` until it exists. */
+  private port?: MessagePort;
   private pollTimer?: ReturnType<typeof setTimeout>;
 
   constructor(private readonly listener: ConnectionListener) {
-    this.port = this.connectProcessor();
+    this.connectProcessor().catch((error) => this.close(error));
     document.addEventListener("visibilitychange", () => this.sendVisibility(), {
       signal: this.lifetime.signal,
     });
@@ -40,11 +43,9 @@ export class ProcessorConnection {
   /** Rejects if the core refuses the call or the processor cannot run. */
   callCore(call: CoreCall): Promise<ProcessorReply> {
     return new Promise((resolve, reject) => {
-      this.pendingCalls.push({ resolve, reject });
-      this.port.then(
-        (port) => port.postMessage(this.createRequest(call)),
-        (error) => this.close(error),
-      );
+      this.pendingCalls.push({ call, resolve, reject });
+      // Synchronous, so that a start does not wait for React to render the press.
+      this.port?.postMessage(this.createRequest(call));
     });
   }
 
@@ -53,17 +54,22 @@ export class ProcessorConnection {
     this.callCore(call).catch(() => {});
   }
 
-  private async connectProcessor(): Promise<MessagePort> {
+  private async connectProcessor(): Promise<void> {
     const node = await createClickNode(this.context);
-    node.port.onmessage = ({ data }: MessageEvent<ProcessorReply>) =>
-      this.handleReply(data);
+    node.port.onmessage = ({ data }: MessageEvent<ProcessorMessage>) =>
+      Array.isArray(data)
+        ? this.listener.onEvents(data)
+        : this.handleReply(data);
     node.onprocessorerror = ({ message }) => this.handleFailure(message);
     this.context.addEventListener(
       "statechange",
       () => this.handleStateChange(),
       { signal: this.lifetime.signal },
     );
-    return node.port;
+    this.port = node.port;
+    for (const { call } of this.pendingCalls) {
+      node.port.postMessage(this.createRequest(call));
+    }
   }
 
   private handleStateChange(): void {

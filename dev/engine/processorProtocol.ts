@@ -23,3 +23,6 @@ export interface ProcessorRequest {
 export interface ProcessorReply extends PollResult {
   errorMessage: string | null;
 }
+
+/** An array holds the events of a poll that the processor ran by itself. */
+export type ProcessorMessage = ProcessorReply | number[];

@@ -5,6 +5,8 @@ import { OnsetDetector } from "../audio/OnsetDetector";
 declare global {
   interface Window {
     recordedContext: AudioContext;
+    /** Converts the recorded context's time to the `performance.now()` at which it is heard. */
+    getHeardUptimeMs(contextMs: number): number;
     addRecordedBlock(block: RecordedBlock): void;
   }
 }
@@ -29,6 +31,11 @@ registerProcessor("recorder", class extends AudioWorkletProcessor {
 
 /** Runs in the page. It connects a recorder to the app's worklet node, so the app needs no hook. */
 function installRecorder(source: string) {
+  window.getHeardUptimeMs = (contextMs) => {
+    const { contextTime = NaN, performanceTime = NaN } =
+      window.recordedContext.getOutputTimestamp();
+    return performanceTime + contextMs - contextTime * 1000;
+  };
   const recorderUrl = URL.createObjectURL(
     new Blob([source], { type: "text/javascript" }),
   );
@@ -66,6 +73,9 @@ export async function recordAudio(page: Page) {
   );
   await page.addInitScript(installRecorder, RECORDER_SOURCE);
   return {
+    clearRecording() {
+      detector = undefined;
+    },
     getOnsetTimesMs: () => detector?.onsetTimesMs ?? [],
     getPeakAt: (timeMs: number) => detector?.getPeakAt(timeMs) ?? 0,
   };

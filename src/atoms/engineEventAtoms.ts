@@ -2,6 +2,7 @@ import { atom } from "jotai";
 
 import type { BeatEvent, EngineEvent } from "../core/services/ClickEngine";
 import { clearBeatsAtom, lastBeatAtoms, pendingChangeAtom } from "./beatAtoms";
+import { predictNextBeatAtom } from "./beatSchedulingAtoms";
 import { recordDriftBeatAtom } from "./driftAtoms";
 import {
   isPlayingAtom,
@@ -14,8 +15,12 @@ const recordBeatAtom = atom(null, (get, set, beat: BeatEvent) => {
   if (beat.sub === 0) {
     set(lastBeatAtoms[beat.voice], beat);
   }
+  if (!beat.startsBeat) {
+    return;
+  }
+  set(predictNextBeatAtom, beat);
   // While a load is pending, the beats belong to the previous setup.
-  if (beat.startsBeat && get(pendingChangeAtom) !== "load") {
+  if (get(pendingChangeAtom) !== "load") {
     set(recordRampBeatAtom, beat);
     set(recordDriftBeatAtom, beat);
   }

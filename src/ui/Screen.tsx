@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
+import { DeferredMount } from "./DeferredMount";
 import { NoticeBar } from "./NoticeBar";
 import { ScrollArea } from "./ScrollArea";
 import { sizes, spacing } from "./spacing";
@@ -27,15 +28,17 @@ export function Screen({ scrollable = true, footer, children }: ScreenProps) {
     >
       <SafeAreaView edges={EDGES_BELOW_HEADER} style={styles.fill}>
         <View role="main" style={styles.column}>
-          {scrollable ? (
-            <ScrollArea contentStyle={styles.content}>{children}</ScrollArea>
-          ) : (
-            children
-          )}
-          <View style={styles.footer}>
-            <NoticeBar />
-            {footer}
-          </View>
+          <DeferredMount>
+            {scrollable ? (
+              <ScrollArea contentStyle={styles.content}>{children}</ScrollArea>
+            ) : (
+              children
+            )}
+            <View style={styles.footer}>
+              <NoticeBar />
+              {footer}
+            </View>
+          </DeferredMount>
         </View>
       </SafeAreaView>
     </KeyboardAvoidingView>

@@ -3,6 +3,7 @@ import { useReducedMotion } from "react-native-reanimated";
 
 import { SheetPanel, type SheetPanelProps } from "./SheetPanel";
 import { TapShieldArea } from "./TapShield";
+import { useDeferredMount } from "./useDeferredMount";
 
 interface SheetProps extends SheetPanelProps {
   isOpen: boolean;
@@ -14,10 +15,11 @@ interface SheetProps extends SheetPanelProps {
  */
 export function Sheet({ isOpen, ...panelProps }: SheetProps) {
   const isMotionReduced = useReducedMotion();
+  const isVisible = useDeferredMount(isOpen);
   return (
     <Modal
       aria-label={panelProps.title}
-      visible={isOpen}
+      visible={isVisible}
       onRequestClose={panelProps.onClose}
       animationType={isMotionReduced ? "none" : "fade"}
       supportedOrientations={["portrait", "portrait-upside-down", "landscape"]}

@@ -8,6 +8,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Card } from "./Card";
+import { DeferredMount } from "./DeferredMount";
 import { IconButton } from "./IconButton";
 import { SheetContext } from "./SheetContext";
 import { radius, sizes, spacing } from "./spacing";
@@ -91,12 +92,14 @@ export function SheetPanel({ title, onClose, children }: SheetPanelProps) {
           onClose={onClose}
           style={{ marginHorizontal }}
         >
-          <BottomSheetView
-            testID="sheet-content"
-            style={[styles.content, contentLayout]}
-          >
-            {children}
-          </BottomSheetView>
+          <DeferredMount>
+            <BottomSheetView
+              testID="sheet-content"
+              style={[styles.content, contentLayout]}
+            >
+              {children}
+            </BottomSheetView>
+          </DeferredMount>
         </BottomSheet>
       </SheetContext>
     </GestureHandlerRootView>

@@ -14,7 +14,11 @@ export function useLayoutSize() {
     const { width, height } = event.nativeEvent.layout;
     // A covered screen can report zero; its last size is the one that it returns with.
     if (width > 0) {
-      setSize({ width, height });
+      setSize((previous) =>
+        previous?.width === width && previous.height === height
+          ? previous
+          : { width, height },
+      );
     }
   }
 

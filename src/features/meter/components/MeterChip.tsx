@@ -1,19 +1,19 @@
-import { useNavigation } from "@react-navigation/native";
 import { useAtomValue } from "jotai";
 
 import { meterAtom } from "../../../atoms/setupAtoms";
 import { formatMeter } from "../../../core/meter/meters";
 import { Chip } from "../../../ui/Chip";
+import { useOpenScreen } from "../../../ui/useOpenScreen";
 
 export function MeterChip() {
-  const navigation = useNavigation();
+  const openMeter = useOpenScreen("Meter");
   const label = formatMeter(useAtomValue(meterAtom));
   return (
     <Chip
       icon="metronome"
       label={label}
       aria-label={`Meter, ${label}`}
-      onPress={() => navigation.navigate("Meter")}
+      onPress={openMeter}
     />
   );
 }

@@ -1,13 +1,13 @@
-import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
 import { IconButton } from "../../../ui/IconButton";
 import { spacing } from "../../../ui/spacing";
+import { useOpenScreen } from "../../../ui/useOpenScreen";
 import { PresetStepper } from "../../presets/components/PresetStepper";
 
 export function TopBar() {
-  const navigation = useNavigation();
-  const openPresets = () => navigation.navigate("Presets");
+  const openSettings = useOpenScreen("Settings");
+  const openPresets = useOpenScreen("Presets");
   return (
     <View style={styles.bar}>
       <IconButton
@@ -21,7 +21,7 @@ export function TopBar() {
         testID="open-settings"
         icon="cog-outline"
         label="Settings"
-        onPress={() => navigation.navigate("Settings")}
+        onPress={openSettings}
       />
     </View>
   );

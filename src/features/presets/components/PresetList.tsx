@@ -73,6 +73,7 @@ export function PresetList({ presets, onOpenMenu }: PresetListProps) {
         initialScrollIndex={initialIndex}
         onContentSizeChange={handleContentSizeChange}
         onScroll={handleScroll}
+        initialNumToRender={4}
         windowSize={3}
         maxToRenderPerBatch={2}
         updateCellsBatchingPeriod={16}

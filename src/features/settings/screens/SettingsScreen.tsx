@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { useAtom, useAtomValue, useSetAtom } from "jotai";
 
 import { switchDecimalsAtom } from "../../../atoms/currentPresetAtoms";
@@ -22,6 +21,7 @@ import { SectionHeader } from "../../../ui/SectionHeader";
 import { SegmentedControl } from "../../../ui/SegmentedControl";
 import { Stepper } from "../../../ui/Stepper";
 import { SwitchRow } from "../../../ui/SwitchRow";
+import { useOpenScreen } from "../../../ui/useOpenScreen";
 import { APP_NAME_AND_VERSION } from "../appInfo";
 
 const THEME_LABELS = { light: "Light", dark: "Dark", system: "System" };
@@ -29,7 +29,7 @@ const THEME_LABELS = { light: "Light", dark: "Dark", system: "System" };
 const mixWithOthersAtom = createSettingAtom("mixWithOthers");
 
 export function SettingsScreen() {
-  const navigation = useNavigation();
+  const openAbout = useOpenScreen("About");
   const [theme, setTheme] = useAtom(themeSettingAtom);
   const decimalBpm = useAtomValue(decimalBpmAtom);
   const switchDecimals = useSetAtom(switchDecimalsAtom);
@@ -117,7 +117,7 @@ export function SettingsScreen() {
         title={APP_NAME_AND_VERSION}
         caption="Privacy and licences"
         trailing={<Icon source="chevron-right" />}
-        onPress={() => navigation.navigate("About")}
+        onPress={openAbout}
       />
     </Screen>
   );
