@@ -1,35 +1,20 @@
 import type { FallbackProps } from "react-error-boundary";
-import { ScrollView, StyleSheet } from "react-native";
 
 import { Button } from "../ui/Button";
-import { spacing } from "../ui/spacing";
-import { Text } from "../ui/Text";
-import { useTheme } from "../ui/ThemeProvider";
+import { MessageView } from "../ui/MessageView";
 
 export function ErrorScreen({ resetErrorBoundary }: FallbackProps) {
-  const { colors } = useTheme();
   return (
-    <ScrollView
-      style={{ backgroundColor: colors.background }}
-      contentContainerStyle={styles.content}
+    <MessageView
+      icon="alert-circle-outline"
+      title="Something went wrong"
+      message="The metronome has stopped. Your presets and settings are unchanged."
     >
-      <Text role="heading" variant="headline" centered>
-        Something went wrong
-      </Text>
-      <Text color="onSurfaceVariant" centered>
-        The metronome has stopped. Your presets and settings are unchanged.
-      </Text>
-      <Button label="Try again" onPress={() => resetErrorBoundary()} />
-    </ScrollView>
+      <Button
+        label="Try again"
+        icon="refresh"
+        onPress={() => resetErrorBoundary()}
+      />
+    </MessageView>
   );
 }
-
-const styles = StyleSheet.create({
-  content: {
-    flexGrow: 1,
-    alignItems: "center",
-    justifyContent: "center",
-    gap: spacing.lg,
-    padding: spacing.xl,
-  },
-});

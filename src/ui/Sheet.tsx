@@ -15,13 +15,14 @@ interface SheetProps extends SheetPanelProps {
  */
 export function Sheet({ isOpen, ...panelProps }: SheetProps) {
   const isMotionReduced = useReducedMotion();
-  const isVisible = useDeferredMount(isOpen);
+  const isVisible = useDeferredMount(isOpen) && isOpen;
   return (
     <Modal
       aria-label={panelProps.title}
       visible={isVisible}
       onRequestClose={panelProps.onClose}
-      animationType={isMotionReduced ? "none" : "fade"}
+      // A modal that fades out would swallow the next tap on the screen behind it.
+      animationType={isVisible && !isMotionReduced ? "fade" : "none"}
       supportedOrientations={["portrait", "portrait-upside-down", "landscape"]}
       transparent
       statusBarTranslucent

@@ -37,7 +37,8 @@ async function tapControl(page: Page, control: Locator, gapsMs: number[]) {
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + SETTLE_MS);
   await page.touchscreen.tap(x, y);
   for (const gapMs of gapsMs) {
-    await page.clock.runFor(gapMs);
+    // CSS transitions run on the real clock.
+    await Promise.all([page.clock.runFor(gapMs), page.waitForTimeout(gapMs)]);
     await page.touchscreen.tap(x + 3, y - 3);
   }
   await page.clock.resume();
@@ -74,13 +75,13 @@ for (const [title, names] of Object.entries(CASES)) {
         ? getBackButton(page)
         : getButton(page, name).or(getOption(page, name));
     const outcomes = [];
-    for (const gapsMs of [[], [100], [300]]) {
+    for (const gapsMs of [[], [30], [150], [300]]) {
       await openApp(page, { presets: PRESETS, settings: {} });
       await pressControls(page, names.slice(0, -1));
       await tapControl(page, control, gapsMs);
       outcomes.push(await captureOutcome(page));
     }
-    expect(outcomes.slice(1)).toEqual([outcomes[0], outcomes[0]]);
+    expect(outcomes.slice(1)).toEqual(Array(3).fill(outcomes[0]));
   });
 }
 
@@ -100,10 +101,8 @@ test("a control that is meant to be tapped repeatedly loses no tap", async ({
 
 test("a quick tap elsewhere counts", async ({ page }) => {
   await openApp(page);
-  const points = [
-    await getCenter(getOption(page, "Drift")),
-    await getCenter(getButton(page, "Play")),
-  ];
-  for (const { x, y } of points) await page.touchscreen.tap(x, y);
-  await expect(getButton(page, "Stop")).toBeVisible();
+  const cellCenter = await getCenter(page.getByTestId("beat-cell-2"));
+  await pressControls(page, [/^Sound/, "Done"]);
+  await page.touchscreen.tap(cellCenter.x, cellCenter.y);
+  await expect(getButton(page, "Beat 2, strong")).toBeVisible();
 });

@@ -126,6 +126,7 @@ for (const { insets, scrollingModes, ...viewport } of PHONES) {
       test(`the controls of ${view} are whole`, async ({ page }) => {
         await openApp(page);
         await pressControls(page, controlNames);
+        await waitForSheet(page);
         await expectWholeControls(page.getByTestId("sheet-content"));
       });
     }

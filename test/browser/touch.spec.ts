@@ -6,7 +6,7 @@ import {
   POINTER_TYPES,
 } from "../../scripts/browser/pointers";
 import { openApp } from "../../scripts/browser/storedData";
-import { test } from "./fixtures";
+import { dragBetween, pressControls, test, waitForSheet } from "./fixtures";
 
 for (const type of POINTER_TYPES) {
   test(`Play starts when the ${type} lands, and its release does not stop`, async ({
@@ -19,6 +19,22 @@ for (const type of POINTER_TYPES) {
     await expect(page.getByTestId("play-button")).toHaveAccessibleName("Stop");
     await pointer.release();
     expect((await waitForClicks(3)).tempos).toEqual([120, 120]);
+  });
+
+  test(`a ${type} drag sets the volume`, async ({ page }) => {
+    await openApp(page);
+    await pressControls(page, [/^Sound/]);
+    await waitForSheet(page);
+    const center = await getCenter(page.getByTestId("volume-slider"));
+    await dragBetween(
+      await createPointer(page, type),
+      { ...center, x: 60 },
+      center,
+    );
+    await expect(page.getByRole("slider", { name: "Volume" })).toHaveAttribute(
+      "aria-valuenow",
+      "50",
+    );
   });
 
   test(`a ${type} drag turns a polyrhythm dial`, async ({ page }) => {

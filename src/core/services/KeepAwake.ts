@@ -1,6 +1,6 @@
 export interface KeepAwake {
-  /** Requests or releases the screen lock. Idempotent; a refusal never throws. */
+  /** Requests or releases the wake lock. Idempotent; a refusal never throws. */
   set(on: boolean): void;
-  /** Reports whether the screen is really held. Returns the unsubscribe function. */
+  /** Reports whether the wake lock is really held. Returns the unsubscribe function. */
   subscribe(listener: (isHeld: boolean) => void): () => void;
 }

@@ -18,7 +18,7 @@ const END_TAP_COUNT = 3;
 
 /** By how many beats slips can make the median interval miscount. */
 const MIN_COUNT_UNCERTAINTY = 2;
-const RELATIVE_COUNT_UNCERTAINTY = 0.015;
+const RELATIVE_COUNT_UNCERTAINTY = 0.005;
 
 export interface BeatFit {
   /** Unrounded. */

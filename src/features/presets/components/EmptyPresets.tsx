@@ -1,8 +1,4 @@
-import { ScrollView, StyleSheet } from "react-native";
-
-import { Icon } from "../../../ui/Icon";
-import { sizes, spacing } from "../../../ui/spacing";
-import { Text } from "../../../ui/Text";
+import { MessageView } from "../../../ui/MessageView";
 
 interface EmptyPresetsProps {
   isLoaded: boolean;
@@ -10,26 +6,14 @@ interface EmptyPresetsProps {
 
 export function EmptyPresets({ isLoaded }: EmptyPresetsProps) {
   return (
-    <ScrollView contentContainerStyle={styles.content}>
-      <Icon source="playlist-music" color="primary" size={sizes.button} />
-      <Text variant="headline" centered>
-        {isLoaded ? "No presets yet" : "Presets not loaded"}
-      </Text>
-      <Text color="onSurfaceVariant" centered>
-        {isLoaded
+    <MessageView
+      icon="playlist-music"
+      title={isLoaded ? "No presets yet" : "Presets not loaded"}
+      message={
+        isLoaded
           ? "Save a piece’s tempo, meter and sound, and bring them back with one tap."
-          : "Nothing has been deleted. Tap Retry to load them."}
-      </Text>
-    </ScrollView>
+          : "Nothing has been deleted. Tap Retry to load them."
+      }
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  content: {
-    flexGrow: 1,
-    alignItems: "center",
-    justifyContent: "center",
-    gap: spacing.sm,
-    padding: spacing.xl,
-  },
-});

@@ -1,5 +1,5 @@
 import { useAtomValue } from "jotai";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { currentPresetIdAtom } from "../../../atoms/settingsAtoms";
 import {
@@ -37,6 +37,9 @@ export function PresetCard({
 }: PresetCardProps) {
   const { colors } = useTheme();
   const isCurrent = useAtomValue(currentPresetIdAtom) === preset.id;
+  // Large text needs the label's width, and the whole card loads anyway.
+  const hasLoadLabel =
+    useWindowDimensions().fontScale <= MAX_COMPACT_FONT_SCALE;
   const summary = describeState(preset.state);
   const setup = describeModeSetup(preset.state);
   const label = [`Load ${preset.name}`, summary, setup, isCurrent && "current"]
@@ -74,13 +77,15 @@ export function PresetCard({
             </Text>
           )}
         </View>
-        <Text
-          variant="label"
-          color="primary"
-          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-        >
-          Load
-        </Text>
+        {hasLoadLabel && (
+          <Text
+            variant="label"
+            color="primary"
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
+            Load
+          </Text>
+        )}
       </Touchable>
       <IconButton
         icon="dots-vertical"
