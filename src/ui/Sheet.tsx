@@ -15,7 +15,7 @@ interface SheetProps extends SheetPanelProps {
  */
 export function Sheet({ isOpen, ...panelProps }: SheetProps) {
   const isMotionReduced = useReducedMotion();
-  const isVisible = useDeferredMount(isOpen) && isOpen;
+  const isVisible = useDeferredMount(isOpen);
   return (
     <Modal
       aria-label={panelProps.title}

@@ -1,5 +1,5 @@
 import { useAtomValue } from "jotai";
-import { useState } from "react";
+import { useCallback, useState } from "react";
 
 import { presetsAtom } from "../../../atoms/currentPresetAtoms";
 import { arePresetsLoadedAtom } from "../../../atoms/presetEditAtoms";
@@ -15,13 +15,15 @@ import { SavePresetForm } from "../components/SavePresetForm";
 export function PresetsScreen() {
   const presets = useAtomValue(presetsAtom);
   const isLoaded = useAtomValue(arePresetsLoadedAtom);
-  const [isSaving, setIsSaving] = useState(false);
+  const [openSheet, setOpenSheet] = useState<"save" | "menu" | null>(null);
+  // Outlives `openSheet`, so that the menu keeps its content until its sheet has unmounted.
   const [menuPreset, setMenuPreset] = useState<Preset | null>(null);
+  const closeSheet = () => setOpenSheet(null);
 
-  function closeSheet() {
-    setIsSaving(false);
-    setMenuPreset(null);
-  }
+  const openMenu = useCallback((preset: Preset) => {
+    setMenuPreset(preset);
+    setOpenSheet("menu");
+  }, []);
 
   return (
     <Screen
@@ -31,25 +33,31 @@ export function PresetsScreen() {
           label="Save current"
           icon="plus"
           disabled={!isLoaded}
-          onPress={() => setIsSaving(true)}
+          onPress={() => setOpenSheet("save")}
         />
       }
     >
       {presets.length === 0 ? (
         <EmptyPresets isLoaded={isLoaded} />
       ) : (
-        <PresetList presets={presets} onOpenMenu={setMenuPreset} />
+        <PresetList presets={presets} onOpenMenu={openMenu} />
       )}
-      <Sheet title="Save preset" isOpen={isSaving} onClose={closeSheet}>
-        <SavePresetForm onDone={closeSheet} />
-      </Sheet>
       <Sheet
-        title={menuPreset?.name ?? ""}
-        isOpen={menuPreset !== null}
+        title="Save preset"
+        isOpen={openSheet === "save"}
         onClose={closeSheet}
       >
-        {menuPreset && <PresetMenu preset={menuPreset} onDone={closeSheet} />}
+        <SavePresetForm onDone={closeSheet} />
       </Sheet>
+      {menuPreset && (
+        <Sheet
+          title={menuPreset.name}
+          isOpen={openSheet === "menu"}
+          onClose={closeSheet}
+        >
+          <PresetMenu preset={menuPreset} onDone={closeSheet} />
+        </Sheet>
+      )}
     </Screen>
   );
 }
