@@ -14,6 +14,7 @@ import {
 import { storedSettings } from "../../src/atoms/storageAtoms";
 import { shiftBpmAtom } from "../../src/atoms/tempoAtoms";
 import release from "../fixtures/stored-1.0.0.json";
+import latestRelease from "../fixtures/stored-1.1.0.json";
 import { InMemoryStorage } from "../standIns/InMemoryStorage";
 import { setAppState } from "../support/appState";
 import { takeLoggedLines } from "../support/consoleLog";
@@ -22,12 +23,15 @@ import { flushPromises, launchStore } from "../support/launchStore";
 const launchWithEntries = (entries) =>
   launchStore({ storage: new InMemoryStorage(entries) });
 
-test("opens everything that release 1.0.0 stored", async () => {
-  const { store } = await launchWithEntries(release);
-  expect(store.get(storedSettings.valueAtom)).toMatchObject(release.settings);
+test.each([
+  ["1.0.0", release],
+  ["1.1.0", latestRelease],
+])("opens everything that release %s stored", async (_version, stored) => {
+  const { store } = await launchWithEntries(stored);
+  expect(store.get(storedSettings.valueAtom)).toMatchObject(stored.settings);
   expect(
     store.get(presetsAtom).map((preset, order) => ({ ...preset, order })),
-  ).toMatchObject(release.presets);
+  ).toMatchObject(stored.presets);
   expect(store.get(noticeAtom)).toBeNull();
 });
 
