@@ -1,4 +1,4 @@
-import { createContext, useContext, useEffect, useRef } from "react";
+import { createContext, use, useEffect, useRef } from "react";
 import type { ViewInstance } from "react-native";
 
 export const RevealContext = createContext<
@@ -8,13 +8,14 @@ export const RevealContext = createContext<
 /** Returns a ref for a view that its `ScrollArea` keeps in view, across resizes, while `isActive`. */
 export function useScrollIntoView(isActive: boolean) {
   const viewRef = useRef<ViewInstance>(null);
-  const revealView = useContext(RevealContext);
+  // Conditional, so that a resize renders only the active view again.
+  const revealView = isActive ? use(RevealContext) : null;
 
   useEffect(() => {
-    if (isActive && viewRef.current) {
+    if (viewRef.current) {
       revealView?.(viewRef.current);
     }
-  }, [isActive, revealView]);
+  }, [revealView]);
 
   return viewRef;
 }

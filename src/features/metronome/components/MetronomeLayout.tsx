@@ -1,17 +1,13 @@
-import { useAtomValue } from "jotai";
 import { memo } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { activePolyAtom } from "../../../atoms/setupAtoms";
-import { isTempoLockedAtom } from "../../../atoms/tempoAtoms";
 import { NoticeBar } from "../../../ui/NoticeBar";
 import { ScrollArea } from "../../../ui/ScrollArea";
 import { sizes, spacing } from "../../../ui/spacing";
-import { PolyrhythmCircle } from "../../polyrhythm/components/PolyrhythmCircle";
 import { RestoreDecimalsButton } from "../../presets/components/RestoreDecimalsButton";
-import { TempoControl } from "../../tempo/components/TempoControl";
 import { ModePanel } from "./ModePanel";
 import { ModeSelector } from "./ModeSelector";
+import { ModeTempoControl } from "./ModeTempoControl";
 import { SetupChips } from "./SetupChips";
 import { TopBar } from "./TopBar";
 import { Transport } from "./Transport";
@@ -27,8 +23,6 @@ export const MetronomeLayout = memo(function MetronomeLayout({
   onEditTrainer,
 }: MetronomeLayoutProps) {
   const { width, height } = useWindowDimensions();
-  const poly = useAtomValue(activePolyAtom);
-  const isTempoLocked = useAtomValue(isTempoLockedAtom);
   const hasTwoColumns = width > height;
 
   const modeControls = (
@@ -38,10 +32,7 @@ export const MetronomeLayout = memo(function MetronomeLayout({
     </>
   );
   const tempoControl = (
-    <TempoControl
-      overlay={poly && <PolyrhythmCircle poly={poly} />}
-      onPressNumber={isTempoLocked ? onEditTrainer : onEditTempo}
-    />
+    <ModeTempoControl onEditTempo={onEditTempo} onEditTrainer={onEditTrainer} />
   );
 
   return (

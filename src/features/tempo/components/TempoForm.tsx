@@ -1,20 +1,18 @@
 import { useAtomValue, useSetAtom } from "jotai";
 import { useState } from "react";
-import { StyleSheet, TextInput, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { decimalBpmAtom } from "../../../atoms/settingsAtoms";
-import { displayedBpmAtom, enterBpmAtom } from "../../../atoms/tempoAtoms";
+import { enterBpmAtom } from "../../../atoms/tempoAtoms";
 import { formatBpm, parseBpm } from "../../../core/tempo/bpm";
 import { BPM_RANGE } from "../../../models/limits";
 import { Button } from "../../../ui/Button";
 import { ErrorText } from "../../../ui/ErrorText";
 import { SheetBody } from "../../../ui/SheetBody";
 import { Text } from "../../../ui/Text";
-import { typography } from "../../../ui/theme";
-import { useTheme } from "../../../ui/ThemeProvider";
 import { useIsShortWindow } from "../../../ui/useIsShortWindow";
-import { useSheetAutoFocus } from "../../../ui/useSheetAutoFocus";
 import { Keypad } from "./Keypad";
+import { TempoInput } from "./TempoInput";
 
 /** More than any valid tempo has, so that a mistake stays visible. */
 const MAX_TEXT_LENGTH = 7;
@@ -24,12 +22,9 @@ interface TempoFormProps {
 }
 
 export function TempoForm({ onDone }: TempoFormProps) {
-  const { colors } = useTheme();
-  const currentBpm = useAtomValue(displayedBpmAtom);
   const decimalBpm = useAtomValue(decimalBpmAtom);
   const enterBpm = useSetAtom(enterBpmAtom);
   const isShortWindow = useIsShortWindow();
-  const autoFocusProps = useSheetAutoFocus();
   const [text, setText] = useState("");
   const [error, setError] = useState<string>();
   const bpm = parseBpm(text);
@@ -68,21 +63,10 @@ export function TempoForm({ onDone }: TempoFormProps) {
       }
     >
       <View style={isShortWindow && styles.inputColumn}>
-        {/* An input, so that a hardware keyboard and paste work beside the keypad. */}
-        <TextInput
-          {...autoFocusProps}
-          aria-label="Tempo in BPM"
+        <TempoInput
           value={text}
           onChangeText={editText}
           onSubmitEditing={submitForm}
-          placeholder={formatBpm(currentBpm, { padTenths: decimalBpm })}
-          placeholderTextColor={colors.outline}
-          inputMode="none"
-          submitBehavior="submit"
-          allowFontScaling={false}
-          autoCorrect={false}
-          caretHidden
-          style={[styles.input, { color: colors.onSurface }]}
         />
         {error ? (
           <ErrorText message={error} centered />
@@ -103,12 +87,6 @@ export function TempoForm({ onDone }: TempoFormProps) {
 }
 
 const styles = StyleSheet.create({
-  input: {
-    ...typography.display,
-    fontVariant: ["tabular-nums"],
-    textAlign: "center",
-    padding: 0,
-  },
   columns: { flexDirection: "row", alignItems: "center" },
   inputColumn: { flex: 2 },
   keypadColumn: { flex: 3 },
