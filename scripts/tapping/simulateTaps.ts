@@ -1,6 +1,6 @@
 import { randomLcg, randomNormal } from "d3-random";
 
-import { addMatchTap } from "../../src/core/tempo/tempoMatch";
+import { addMatchTap, type MatchTap } from "../../src/core/tempo/tempoMatch";
 
 const ERROR_DEVIATION_MS = 20;
 const MISS_PROBABILITY = 0.05;
@@ -29,6 +29,6 @@ export function createTapSimulator(seed: number) {
 }
 
 /** Enters the taps one by one, as the screen does, and returns the current run. */
-export function replayTaps(timesMs: readonly number[]): readonly number[] {
+export function replayTaps(timesMs: readonly number[]): readonly MatchTap[] {
   return timesMs.reduce(addMatchTap, []);
 }

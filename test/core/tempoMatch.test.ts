@@ -6,14 +6,18 @@ import {
   replayTaps,
 } from "../../scripts/tapping/simulateTaps";
 import { fitBeat } from "../../src/core/tempo/fitBeat";
-import { getNearestBeat, roundFit } from "../../src/core/tempo/tempoMatch";
+import {
+  getNearestBeat,
+  getRunFit,
+  roundFit,
+} from "../../src/core/tempo/tempoMatch";
 
 function createExactTaps(bpm: number, length: number, startMs = 0) {
   return Array.from({ length }, (_, index) => startMs + (index * 60_000) / bpm);
 }
 
 function matchTaps(timesMs: number[]) {
-  return fitBeat(replayTaps(timesMs))!;
+  return getRunFit(replayTaps(timesMs))!;
 }
 
 test.each([...measureTempoMatch(100, 1)])(
@@ -86,7 +90,9 @@ test.each([60, 100, 114, 127.3, 180, 240])(
 );
 
 test("a bounce is ignored", () => {
-  expect(replayTaps([0, 30, 500])).toEqual([0, 500]);
+  expect(replayTaps([0, 30, 500]).map(({ timeMs }) => timeMs)).toEqual([
+    0, 500,
+  ]);
 });
 
 test("any taps give a playable tempo and a finite anchor", () => {

@@ -20,10 +20,28 @@ const STEADY_TOLERANCE = 0.2;
 /** The largest error of rounding to tenths. */
 const ROUNDING_MARGIN_BPM = 0.05;
 
-function getMaxIntervalMs(tapTimesMs: readonly number[]): number {
-  const fit = fitBeat(tapTimesMs);
+export interface MatchTap {
+  timeMs: number;
+  /** The fit of the run up to this tap. Null for the first. */
+  fit: BeatFit | null;
+}
+
+function getTimesMs(taps: readonly MatchTap[]): number[] {
+  return taps.map(({ timeMs }) => timeMs);
+}
+
+function appendTap(taps: readonly MatchTap[], timeMs: number): MatchTap[] {
+  return [...taps, { timeMs, fit: fitBeat([...getTimesMs(taps), timeMs]) }];
+}
+
+export function getRunFit(taps: readonly MatchTap[]): BeatFit | null {
+  return taps.at(-1)?.fit ?? null;
+}
+
+function getMaxIntervalMs(taps: readonly MatchTap[]): number {
+  const fit = getRunFit(taps);
   const pauseMs = fit ? (MAX_PAUSE_BEAT_COUNT * MS_PER_MINUTE) / fit.bpm : 0;
-  return tapTimesMs.length < MIN_RELIABLE_TAP_COUNT
+  return taps.length < MIN_RELIABLE_TAP_COUNT
     ? Math.max(pauseMs, MAX_SLOWEST_INTERVAL_MS)
     : pauseMs;
 }
@@ -42,19 +60,19 @@ function getErrorRatio(tapCount: number): number {
 }
 
 function hasTempoChanged(
-  tapTimesMs: readonly number[],
+  taps: readonly MatchTap[],
   latestTapCount: number,
 ): boolean {
-  const earlierTimesMs = tapTimesMs.slice(0, -latestTapCount);
-  const before = fitBeat(earlierTimesMs);
-  const after = fitBeat(tapTimesMs.slice(-latestTapCount));
-  if (!before || !after || earlierTimesMs.length < MIN_RELIABLE_TAP_COUNT) {
+  const earlierTaps = taps.slice(0, -latestTapCount);
+  const before = getRunFit(earlierTaps);
+  const after = fitBeat(getTimesMs(taps.slice(-latestTapCount)));
+  if (!before || !after || earlierTaps.length < MIN_RELIABLE_TAP_COUNT) {
     return false;
   }
   const standardErrorMs =
     Math.max(MIN_TAP_ERROR_MS, before.tapErrorMs, after.tapErrorMs) *
     Math.hypot(
-      getErrorRatio(earlierTimesMs.length),
+      getErrorRatio(earlierTaps.length),
       getErrorRatio(latestTapCount),
     );
   const changeMs = Math.abs(
@@ -65,24 +83,22 @@ function hasTempoChanged(
 
 /** Returns the taps of the run that `timeMs` continues or begins. */
 export function addMatchTap(
-  tapTimesMs: readonly number[],
+  taps: readonly MatchTap[],
   timeMs: number,
-): readonly number[] {
-  const intervalMs = timeMs - (tapTimesMs.at(-1) ?? -Infinity);
+): readonly MatchTap[] {
+  const intervalMs = timeMs - (taps.at(-1)?.timeMs ?? -Infinity);
   if (intervalMs < DEBOUNCE_MS) {
-    return tapTimesMs;
+    return taps;
   }
-  if (intervalMs > getMaxIntervalMs(tapTimesMs)) {
-    return [timeMs];
+  if (intervalMs > getMaxIntervalMs(taps)) {
+    return appendTap([], timeMs);
   }
-  const allTimesMs = [...tapTimesMs, timeMs];
-  const latestTimesMs = allTimesMs.slice(-STEADY_TAP_COUNT);
+  const allTaps = appendTap(taps, timeMs);
+  const latestTimesMs = getTimesMs(allTaps.slice(-STEADY_TAP_COUNT));
   const isNewTempo =
     isSteady(latestTimesMs) &&
-    NEW_TEMPO_TAP_COUNTS.some((tapCount) =>
-      hasTempoChanged(allTimesMs, tapCount),
-    );
-  return isNewTempo ? latestTimesMs : allTimesMs;
+    NEW_TEMPO_TAP_COUNTS.some((tapCount) => hasTempoChanged(allTaps, tapCount));
+  return isNewTempo ? latestTimesMs.reduce(appendTap, []) : allTaps;
 }
 
 export function getNearestBeat(

@@ -1,20 +1,21 @@
 import { useAtomValue, useSetAtom } from "jotai";
-import { useMemo, useState } from "react";
+import { useState } from "react";
 
 import {
   isRunAnchoredAtom,
   startPlaybackAtom,
 } from "../../../atoms/playbackAtoms";
 import { enterBpmAtom } from "../../../atoms/tempoAtoms";
-import { fitBeat } from "../../../core/tempo/fitBeat";
 import {
   addMatchTap,
   getNearestBeat,
+  getRunFit,
+  type MatchTap,
   roundFit,
 } from "../../../core/tempo/tempoMatch";
 
 interface TapRun {
-  timesMs: readonly number[];
+  taps: readonly MatchTap[];
   /** True once playback has started from these taps. The next tap then begins a new run. */
   isUsed: boolean;
 }
@@ -23,15 +24,15 @@ export function useTempoMatch() {
   const isRunAnchored = useAtomValue(isRunAnchoredAtom);
   const enterBpm = useSetAtom(enterBpmAtom);
   const startPlayback = useSetAtom(startPlaybackAtom);
-  const [{ timesMs, isUsed }, setTapRun] = useState<TapRun>({
-    timesMs: [],
+  const [{ taps, isUsed }, setTapRun] = useState<TapRun>({
+    taps: [],
     isUsed: true,
   });
-  const fit = useMemo(() => fitBeat(timesMs), [timesMs]);
+  const fit = getRunFit(taps);
 
   function addTap(uptimeMs: number) {
     setTapRun((run) => ({
-      timesMs: addMatchTap(run.isUsed ? [] : run.timesMs, uptimeMs),
+      taps: addMatchTap(run.isUsed ? [] : run.taps, uptimeMs),
       isUsed: false,
     }));
   }
@@ -47,12 +48,12 @@ export function useTempoMatch() {
     if (fit) {
       applyTempo();
       void startPlayback({ anchor: getNearestBeat(fit, uptimeMs) });
-      setTapRun({ timesMs, isUsed: true });
+      setTapRun({ taps, isUsed: true });
     }
   }
 
   return {
-    tapCount: timesMs.length,
+    tapCount: taps.length,
     result: fit && roundFit(fit),
     isSynchronized: isRunAnchored && isUsed,
     addTap,
