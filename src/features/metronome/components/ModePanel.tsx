@@ -1,5 +1,5 @@
 import { useAtomValue } from "jotai";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import {
   activeDriftAtom,
@@ -7,7 +7,7 @@ import {
   activeTrainerAtom,
 } from "../../../atoms/setupAtoms";
 import { VOICES } from "../../../models/Poly";
-import { spacing } from "../../../ui/spacing";
+import { Row } from "../../../ui/Row";
 import { DriftPanel } from "../../drift/components/DriftPanel";
 import { BeatRow } from "../../meter/components/BeatRow";
 import { VoiceDial } from "../../polyrhythm/components/VoiceDial";
@@ -24,11 +24,11 @@ export function ModePanel({ onEditTrainer }: ModePanelProps) {
 
   if (poly) {
     return (
-      <View style={styles.dials}>
+      <Row style={styles.dials}>
         {VOICES.map((voice) => (
           <VoiceDial key={voice} poly={poly} voice={voice} />
         ))}
-      </View>
+      </Row>
     );
   }
   return (
@@ -41,5 +41,5 @@ export function ModePanel({ onEditTrainer }: ModePanelProps) {
 }
 
 const styles = StyleSheet.create({
-  dials: { flexDirection: "row", gap: spacing.sm, marginVertical: "auto" },
+  dials: { marginVertical: "auto" },
 });

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { Icon } from "../../../ui/Icon";
+import { Row } from "../../../ui/Row";
 import { radius, sizes, spacing } from "../../../ui/spacing";
 import { Text } from "../../../ui/Text";
 import { useTheme } from "../../../ui/ThemeProvider";
@@ -26,7 +27,7 @@ export function Keypad({ onType, onBackspace }: KeypadProps) {
   return (
     <View style={styles.keypad}>
       {rows.map((row) => (
-        <View key={row} style={styles.row}>
+        <Row key={row}>
           {Array.from(row, (key) => (
             <Touchable
               key={key}
@@ -43,7 +44,7 @@ export function Keypad({ onType, onBackspace }: KeypadProps) {
               )}
             </Touchable>
           ))}
-        </View>
+        </Row>
       ))}
     </View>
   );
@@ -51,7 +52,6 @@ export function Keypad({ onType, onBackspace }: KeypadProps) {
 
 const styles = StyleSheet.create({
   keypad: { gap: spacing.sm },
-  row: { flexDirection: "row", gap: spacing.sm },
   key: {
     flex: 1,
     alignItems: "center",

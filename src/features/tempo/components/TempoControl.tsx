@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { isTempoLockedAtom } from "../../../atoms/tempoAtoms";
+import { Row } from "../../../ui/Row";
 import { spacing } from "../../../ui/spacing";
 import { useLayoutSize } from "../../../ui/useLayoutSize";
 import {
@@ -51,13 +52,7 @@ export function TempoControl({ overlay, onPressNumber }: TempoControlProps) {
           </View>
         </View>
         {hasButtons && (
-          <View
-            style={
-              isBeside
-                ? [styles.centeredLayer, styles.buttonsBeside]
-                : styles.buttonsBelow
-            }
-          >
+          <Row style={isBeside && [styles.centeredLayer, styles.buttonsBeside]}>
             <StepButtons
               direction="down"
               width={buttonWidth}
@@ -68,7 +63,7 @@ export function TempoControl({ overlay, onPressNumber }: TempoControlProps) {
               width={buttonWidth}
               flexDirection={isBeside ? "column" : "row-reverse"}
             />
-          </View>
+          </Row>
         )}
       </View>
     </View>
@@ -97,6 +92,5 @@ const styles = StyleSheet.create({
     overflow: "hidden",
     pointerEvents: "none",
   },
-  buttonsBelow: { flexDirection: "row", gap: spacing.sm },
-  buttonsBeside: { flexDirection: "row", justifyContent: "space-between" },
+  buttonsBeside: { justifyContent: "space-between" },
 });
