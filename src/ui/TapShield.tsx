@@ -2,7 +2,11 @@ import { atom, useAtom, useSetAtom } from "jotai";
 import { type PropsWithChildren, useEffect } from "react";
 import { type GestureResponderEvent, StyleSheet, View } from "react-native";
 
+import { getUptimeMs } from "../core/getUptimeMs";
+
 const SHIELD_DURATION_MS = 350;
+/** A press event can follow the release that causes it. */
+const RELEASE_DELAY_MS = 50;
 const SHIELD_RADIUS = 24;
 
 interface TouchPoint {
@@ -10,8 +14,14 @@ interface TouchPoint {
   pageY: number;
 }
 
+interface ShieldState extends TouchPoint {
+  expiryUptimeMs: number;
+  /** The shield outlasts its expiry while this is true. */
+  isPressed: boolean;
+}
+
 const latestTouchAtom = atom<TouchPoint | null>(null);
-const shieldAtom = atom<(TouchPoint & { isPressed: boolean }) | null>(null);
+const shieldAtom = atom<ShieldState | null>(null);
 
 /**
  * Briefly covers the point of the latest touch, so that the second half of a double tap
@@ -21,7 +31,11 @@ export const shieldLatestTouchAtom = atom(null, (get, set) => {
   const point = get(latestTouchAtom);
   if (point) {
     set(latestTouchAtom, null);
-    set(shieldAtom, { ...point, isPressed: false });
+    set(shieldAtom, {
+      ...point,
+      expiryUptimeMs: getUptimeMs() + SHIELD_DURATION_MS,
+      isPressed: false,
+    });
   }
 });
 
@@ -52,7 +66,10 @@ function Shield() {
 
   useEffect(() => {
     if (shield && !shield.isPressed) {
-      const timer = setTimeout(() => setShield(null), SHIELD_DURATION_MS);
+      const timer = setTimeout(
+        () => setShield(null),
+        Math.max(RELEASE_DELAY_MS, shield.expiryUptimeMs - getUptimeMs()),
+      );
       return () => clearTimeout(timer);
     }
   }, [shield, setShield]);

@@ -1,6 +1,6 @@
 import { expect, type Locator, type Page } from "@playwright/test";
 
-import { getCenter } from "../../scripts/browser/pointers";
+import { createPointer, getCenter } from "../../scripts/browser/pointers";
 import { openApp, readStoredJson } from "../../scripts/browser/storedData";
 import {
   getBackButton,
@@ -30,11 +30,15 @@ async function captureOutcome(page: Page) {
   };
 }
 
-/** The page's clock is paused, so a busy machine cannot lengthen the gap. */
+/** With the page's clock paused, a busy machine cannot lengthen a gap between taps. */
+async function pauseClock(page: Page) {
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + SETTLE_MS);
+}
+
 async function tapControl(page: Page, control: Locator, gapsMs: number[]) {
   await control.click({ trial: true });
   const { x, y } = await getCenter(control);
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + SETTLE_MS);
+  await pauseClock(page);
   await page.touchscreen.tap(x, y);
   for (const gapMs of gapsMs) {
     // CSS transitions run on the real clock.
@@ -106,4 +110,31 @@ test("a quick tap elsewhere counts", async ({ page }) => {
   await page.waitForTimeout(150);
   await page.touchscreen.tap(cellCenter.x, cellCenter.y);
   await expect(getButton(page, "Beat 2, strong")).toBeVisible();
+});
+
+test("a third tap counts once 350 ms have passed since the first", async ({
+  page,
+}) => {
+  await page.clock.install();
+  await openApp(page, { presets: PRESETS });
+  // Back comes under the finger.
+  await tapControl(page, getButton(page, "Presets"), [250, 250]);
+  expect((await captureOutcome(page)).headings).toEqual([]);
+});
+
+test("a second tap that is held beyond 350 ms does nothing", async ({
+  page,
+}) => {
+  await page.clock.install();
+  await openApp(page, { presets: PRESETS });
+  const center = await getCenter(getButton(page, "Presets"));
+  const pointer = await createPointer(page, "touch");
+  await pauseClock(page);
+  await page.touchscreen.tap(center.x, center.y);
+  await page.clock.runFor(300);
+  await pointer.pressAt(center);
+  await page.clock.runFor(200);
+  await page.clock.resume();
+  await pointer.release();
+  expect((await captureOutcome(page)).headings).toEqual(["Presets"]);
 });
