@@ -25,8 +25,8 @@ export function PlayButton({ testID }: PlayButtonProps) {
   const undoStart = useRef<(() => void) | null>(null);
 
   const touchProps = useTouchDown({
-    onTouchDown: (_uptimeMs, fingerCount) => {
-      if (fingerCount === 1 || isStopped) {
+    onTouchDown: (_uptimeMs, isFirstFinger) => {
+      if (isFirstFinger || isStopped) {
         undoStart.current = isStopped ? startWithUndo() : null;
       }
     },

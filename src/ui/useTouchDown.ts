@@ -7,7 +7,7 @@ const MAX_PRESS_DELAY_MS = 100;
 
 interface TouchDownHandlers {
   /** For every finger that lands, with the touch's own time on the uptime clock. */
-  onTouchDown: (uptimeMs: number, fingerCount: number) => void;
+  onTouchDown: (uptimeMs: number, isFirstFinger: boolean) => void;
   /** When the last finger lifts inside the control. */
   onTouchUp?: () => void;
   /** For a screen reader or a keyboard, which send no touch. */
@@ -21,12 +21,17 @@ export function useTouchDown({
   onActivate,
 }: TouchDownHandlers): TouchableProps {
   const touchEndMs = useRef(-Infinity);
+  const isHeld = useRef(false);
   return {
     isRepeatable: true,
     // `event.timeStamp` is the later time at which JavaScript handles the touch.
-    onResponderStart: ({ nativeEvent }) =>
-      onTouchDown(nativeEvent.timestamp, nativeEvent.touches.length),
+    onResponderStart: ({ nativeEvent: { timestamp, touches } }) => {
+      // `touches` includes the fingers that rest elsewhere on the screen.
+      onTouchDown(timestamp, !isHeld.current || touches.length === 1);
+      isHeld.current = true;
+    },
     onResponderEnd: (event) => {
+      isHeld.current = event.nativeEvent.touches.length > 0;
       touchEndMs.current = event.timeStamp;
     },
     onPress: (event) => {

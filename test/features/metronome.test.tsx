@@ -3,6 +3,7 @@ import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { App } from "../../src/app/App";
 import {
   advanceTimers,
+  endTouch,
   getBeatLabels,
   getBpmValue,
   getLitBeatNumber,
@@ -211,6 +212,14 @@ describe("a touch on Play", () => {
     expect(getPlayButton()).toHaveAccessibleName("Stop");
   });
 
+  test("does not stop when a second finger joins it", async () => {
+    await launchApp();
+    touchDown("play-button");
+    touchDown("play-button", 0, { fingerCount: 2 });
+    await touchUp("play-button");
+    expect(getPlayButton()).toHaveAccessibleName("Stop");
+  });
+
   test("is undone if the system cancels it", async () => {
     const { clickEngine } = await launchApp();
     touchDown("play-button");
@@ -225,6 +234,16 @@ test("a touch on Stop acts when the finger lifts", async () => {
   await pressButton("Play");
   touchDown("play-button");
   expect(getPlayButton()).toHaveAccessibleName("Stop");
+  await touchUp("play-button");
+  expect(getPlayButton()).toHaveAccessibleName("Play");
+});
+
+test("Stop acts beside a resting finger, after the touch on Play slid off", async () => {
+  await launchApp();
+  touchDown("play-button");
+  endTouch("play-button");
+  await advanceTimers();
+  touchDown("play-button", 0, { fingerCount: 2 });
   await touchUp("play-button");
   expect(getPlayButton()).toHaveAccessibleName("Play");
 });

@@ -78,10 +78,17 @@ export function touchDown(
   });
 }
 
+/** The last finger lifts. Outside the control, no press follows. */
+export function endTouch(testId: string, timeStamp = 0) {
+  fireEvent(screen.getByTestId(testId), "responderEnd", {
+    timeStamp,
+    nativeEvent: { touches: [] },
+  });
+}
+
 export async function touchUp(testId: string, timeStamp = 0) {
-  for (const eventName of ["responderEnd", "press"]) {
-    fireEvent(screen.getByTestId(testId), eventName, { timeStamp });
-  }
+  endTouch(testId, timeStamp);
+  fireEvent.press(screen.getByTestId(testId), { timeStamp });
   await advanceTimers();
 }
 
