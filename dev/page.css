@@ -29,6 +29,11 @@ input {
   outline: none;
 }
 
+/* A sheet extends below the window, and a browser would scroll to it on focus. */
+[data-testid="sheet-panel"] {
+  overflow: clip;
+}
+
 .inactive {
   margin: 40dvh 24px 0;
   font-family: "Inter-Regular";

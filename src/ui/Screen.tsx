@@ -7,11 +7,12 @@ import { DeferredMount } from "./DeferredMount";
 import { NoticeBar } from "./NoticeBar";
 import { ScrollArea } from "./ScrollArea";
 import { sizes, spacing } from "./spacing";
+import { useDeferredBack } from "./useDeferredBack";
 
 const EDGES_BELOW_HEADER = ["left", "right", "bottom"] as const;
 
 interface ScreenProps {
-  /** Pass false if `children` is a list that scrolls itself. */
+  /** Pass false if `children` is a list that scrolls, and defers its mount, itself. */
   scrollable?: boolean;
   footer?: ReactNode;
   children: ReactNode;
@@ -20,6 +21,7 @@ interface ScreenProps {
 /** The body of a screen that has the navigator's header. */
 export function Screen({ scrollable = true, footer, children }: ScreenProps) {
   const headerHeight = useHeaderHeight();
+  useDeferredBack();
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -28,17 +30,17 @@ export function Screen({ scrollable = true, footer, children }: ScreenProps) {
     >
       <SafeAreaView edges={EDGES_BELOW_HEADER} style={styles.fill}>
         <View role="main" style={styles.column}>
-          <DeferredMount>
-            {scrollable ? (
-              <ScrollArea contentStyle={styles.content}>{children}</ScrollArea>
-            ) : (
-              children
-            )}
-            <View style={styles.footer}>
-              <NoticeBar />
-              {footer}
-            </View>
-          </DeferredMount>
+          {scrollable ? (
+            <ScrollArea contentStyle={styles.content}>
+              <DeferredMount>{children}</DeferredMount>
+            </ScrollArea>
+          ) : (
+            children
+          )}
+          <View style={styles.footer}>
+            <NoticeBar />
+            {footer}
+          </View>
         </View>
       </SafeAreaView>
     </KeyboardAvoidingView>

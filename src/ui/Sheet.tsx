@@ -1,6 +1,8 @@
+import { useSetAtom } from "jotai";
 import { KeyboardAvoidingView, Modal, StyleSheet } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
+import { runBetweenBeatsAtom } from "../atoms/beatSchedulingAtoms";
 import { SheetPanel, type SheetPanelProps } from "./SheetPanel";
 import { TapShieldArea } from "./TapShield";
 import { useDeferredMount } from "./useDeferredMount";
@@ -13,14 +15,16 @@ interface SheetProps extends SheetPanelProps {
  * The native modal confines screen readers to the sheet and handles Android's
  * back gesture. It mounts its children on opening, which resets their state.
  */
-export function Sheet({ isOpen, ...panelProps }: SheetProps) {
+export function Sheet({ isOpen, title, onClose, children }: SheetProps) {
   const isMotionReduced = useReducedMotion();
-  const isVisible = useDeferredMount(isOpen);
+  const isVisible = useDeferredMount(isOpen, "large");
+  const runBetweenBeats = useSetAtom(runBetweenBeatsAtom);
+  const closeSheet = () => runBetweenBeats({ size: "small", run: onClose });
   return (
     <Modal
-      aria-label={panelProps.title}
+      aria-label={title}
       visible={isVisible}
-      onRequestClose={panelProps.onClose}
+      onRequestClose={closeSheet}
       // A modal that fades out would swallow the next tap on the screen behind it.
       animationType={isVisible && !isMotionReduced ? "fade" : "none"}
       supportedOrientations={["portrait", "portrait-upside-down", "landscape"]}
@@ -32,11 +36,16 @@ export function Sheet({ isOpen, ...panelProps }: SheetProps) {
         behavior="padding"
         // A flattened view would not receive the escape gesture.
         collapsable={false}
-        onAccessibilityEscape={panelProps.onClose}
+        onAccessibilityEscape={closeSheet}
         style={styles.fill}
       >
+        {/* iOS renders a modal's children until it has been dismissed. */}
         <TapShieldArea>
-          <SheetPanel {...panelProps} />
+          {isVisible && (
+            <SheetPanel title={title} onClose={closeSheet}>
+              {children}
+            </SheetPanel>
+          )}
         </TapShieldArea>
       </KeyboardAvoidingView>
     </Modal>

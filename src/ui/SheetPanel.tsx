@@ -2,7 +2,7 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
   BottomSheetView,
 } from "@gorhom/bottom-sheet";
-import { type ReactNode, useContext, useState } from "react";
+import { memo, type ReactNode, useContext, useReducer } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -15,7 +15,7 @@ import { radius, sizes, spacing } from "./spacing";
 import { Text } from "./Text";
 import { MAX_COMPACT_FONT_SCALE, SCRIM_COLOR } from "./theme";
 import { Touchable } from "./Touchable";
-import { useLayoutSize } from "./useLayoutSize";
+import { type Size, useLayoutSize } from "./useLayoutSize";
 
 const SLIDE_ANIMATION = { duration: 220 };
 const HEADER_HEIGHT = 60;
@@ -27,8 +27,15 @@ export interface SheetPanelProps {
   children: ReactNode;
 }
 
+/** Extends below the sheet, so that a resize never shows a gap under it. */
 function Background({ style }: BottomSheetBackgroundProps) {
-  return <Card color="sheet" style={[style, styles.background]} />;
+  const { height } = useWindowDimensions();
+  return (
+    <Card
+      color="sheet"
+      style={[style, styles.background, { bottom: -height }]}
+    />
+  );
 }
 
 function Header() {
@@ -52,12 +59,19 @@ function Header() {
   );
 }
 
-export function SheetPanel({ title, onClose, children }: SheetPanelProps) {
+interface SlidingPanelProps extends Omit<SheetPanelProps, "title">, Size {
+  onOpen: () => void;
+}
+
+/** Memoised, because each render of the library's sheet rebuilds its worklets and gestures. */
+const SlidingPanel = memo(function SlidingPanel({
+  width,
+  height,
+  onOpen,
+  onClose,
+  children,
+}: SlidingPanelProps) {
   const insets = useSafeAreaInsets();
-  const windowSize = useWindowDimensions();
-  const [size, handleLayout] = useLayoutSize();
-  const { width, height } = size ?? windowSize;
-  const [hasOpened, setHasOpened] = useState(false);
   const marginHorizontal = Math.max(
     insets.left,
     insets.right,
@@ -69,7 +83,45 @@ export function SheetPanel({ title, onClose, children }: SheetPanelProps) {
     paddingBottom: Math.max(insets.bottom + spacing.xs, spacing.lg),
   };
   return (
-    <GestureHandlerRootView onLayout={handleLayout}>
+    <BottomSheet
+      // By default the sheet is one accessibility element, which hides its controls.
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      animationConfigs={SLIDE_ANIMATION}
+      backgroundComponent={Background}
+      handleComponent={Header}
+      // The library animates its over-drag padding for a second, with a layout pass in each frame.
+      enableOverDrag={false}
+      overDragResistanceFactor={0}
+      // An attached sheet clips content that grows, until its height has caught up.
+      detached
+      // Only the header drags, so that no tap or slide in the content moves the sheet.
+      enableContentPanningGesture={false}
+      enablePanDownToClose
+      onChange={onOpen}
+      onClose={onClose}
+      style={{ marginHorizontal }}
+    >
+      <DeferredMount>
+        <BottomSheetView
+          testID="sheet-content"
+          style={[styles.content, contentLayout]}
+        >
+          {children}
+        </BottomSheetView>
+      </DeferredMount>
+    </BottomSheet>
+  );
+});
+
+export function SheetPanel({ title, onClose, children }: SheetPanelProps) {
+  const windowSize = useWindowDimensions();
+  const [size, handleLayout] = useLayoutSize();
+  const { width, height } = size ?? windowSize;
+  const [hasOpened, markOpened] = useReducer(() => true, false);
+  return (
+    <GestureHandlerRootView testID="sheet-panel" onLayout={handleLayout}>
       {/* The library's backdrop works only once the sheet has slid in, and only by touch. */}
       <Touchable
         aria-label="Close sheet"
@@ -77,30 +129,16 @@ export function SheetPanel({ title, onClose, children }: SheetPanelProps) {
         style={styles.backdrop}
       />
       <SheetContext value={{ title, hasOpened, onClose }}>
-        <BottomSheet
-          // By default the sheet is one accessibility element, which hides its controls.
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          animationConfigs={SLIDE_ANIMATION}
-          backgroundComponent={Background}
-          handleComponent={Header}
-          // Only the header drags, so that no tap or slide in the content moves the sheet.
-          enableContentPanningGesture={false}
-          enablePanDownToClose
-          onChange={() => setHasOpened(true)}
-          onClose={onClose}
-          style={{ marginHorizontal }}
-        >
-          <DeferredMount>
-            <BottomSheetView
-              testID="sheet-content"
-              style={[styles.content, contentLayout]}
-            >
-              {children}
-            </BottomSheetView>
-          </DeferredMount>
-        </BottomSheet>
+        <DeferredMount>
+          <SlidingPanel
+            width={width}
+            height={height}
+            onOpen={markOpened}
+            onClose={onClose}
+          >
+            {children}
+          </SlidingPanel>
+        </DeferredMount>
       </SheetContext>
     </GestureHandlerRootView>
   );

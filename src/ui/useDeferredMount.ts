@@ -1,28 +1,28 @@
 import { useSetAtom } from "jotai";
-import { startTransition, useEffect, useState } from "react";
+import { useEffect, useState } from "react";
 
-import { runBetweenBeatsAtom } from "../atoms/beatSchedulingAtoms";
+import {
+  enqueueRenderAtom,
+  type RenderSize,
+} from "../atoms/beatSchedulingAtoms";
 
-/** A dense polyrhythm's lights could otherwise starve the render. */
-const MOUNT_TIMEOUT_MS = 300;
-
-/** Starts false, and follows `shouldMount` in an interruptible render between two beats. */
-export function useDeferredMount(shouldMount: boolean): boolean {
-  const runBetweenBeats = useSetAtom(runBetweenBeatsAtom);
+/** Follows `shouldMount`: to false at once, and to true in a commit of its own between two beats. */
+export function useDeferredMount(
+  shouldMount: boolean,
+  size: RenderSize,
+): boolean {
+  const enqueueRender = useSetAtom(enqueueRenderAtom);
   const [isMounted, setIsMounted] = useState(false);
 
+  if (isMounted && !shouldMount) {
+    setIsMounted(false);
+  }
+
   useEffect(() => {
-    if (isMounted === shouldMount) {
-      return;
+    if (shouldMount && !isMounted) {
+      return enqueueRender({ size, run: () => setIsMounted(true) });
     }
-    const applyChange = () => setIsMounted(shouldMount);
-    const cancelTask = runBetweenBeats(() => startTransition(applyChange));
-    const timer = setTimeout(applyChange, MOUNT_TIMEOUT_MS);
-    return () => {
-      cancelTask();
-      clearTimeout(timer);
-    };
-  }, [runBetweenBeats, shouldMount, isMounted]);
+  }, [enqueueRender, shouldMount, isMounted, size]);
 
   return isMounted;
 }

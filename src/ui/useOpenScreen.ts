@@ -9,5 +9,6 @@ export function useOpenScreen(
 ) {
   const navigation = useNavigation();
   const runBetweenBeats = useSetAtom(runBetweenBeatsAtom);
-  return () => runBetweenBeats(() => navigation.navigate(name));
+  return () =>
+    runBetweenBeats({ size: "large", run: () => navigation.navigate(name) });
 }

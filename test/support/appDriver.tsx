@@ -11,8 +11,14 @@ import { createAppStore } from "../../src/app/createAppStore";
 import { getDifferences } from "../../src/core/statistics";
 import { createServices, type TestServices } from "./createServices";
 
+/** More than a screen has. Each starts from a timer that the previous one set. */
+const MAX_MOUNT_STAGE_COUNT = 40;
+
 export async function advanceTimers(durationMs = 0) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
+  for (let index = 0; index < MAX_MOUNT_STAGE_COUNT; index++) {
+    act(() => jest.advanceTimersByTime(0));
+  }
 }
 
 export async function renderApp(services: TestServices) {

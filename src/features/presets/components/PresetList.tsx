@@ -1,11 +1,17 @@
 import { useAtomValue } from "jotai";
-import { useReducer, useState } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useCallback, useReducer, useState } from "react";
+import {
+  type ListRenderItem,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 
 import { currentPresetIndexAtom } from "../../../atoms/currentPresetAtoms";
 import type { Preset } from "../../../models/Preset";
+import { DeferredMount } from "../../../ui/DeferredMount";
 import { spacing } from "../../../ui/spacing";
 import { useLayoutSize } from "../../../ui/useLayoutSize";
 import { useReorderGesture } from "../hooks/useReorderGesture";
@@ -31,15 +37,17 @@ interface PresetListProps {
   onOpenMenu: (preset: Preset) => void;
 }
 
-export function PresetList({ presets, onOpenMenu }: PresetListProps) {
+interface ReorderableListProps extends PresetListProps {
+  viewportHeight: number;
+}
+
+function ReorderableList({
+  presets,
+  viewportHeight,
+  onOpenMenu,
+}: ReorderableListProps) {
   const [rowHeight, measureCard] = useReducer(updateRowHeight, MIN_ROW_HEIGHT);
-  const windowSize = useWindowDimensions();
-  const [size, handleLayout] = useLayoutSize();
-  const geometry = {
-    rowCount: presets.length,
-    rowHeight,
-    viewportHeight: (size ?? windowSize).height,
-  };
+  const geometry = { rowCount: presets.length, rowHeight, viewportHeight };
   const {
     gesture,
     listRef,
@@ -59,9 +67,22 @@ export function PresetList({ presets, onOpenMenu }: PresetListProps) {
     Math.floor(getCenteredOffset(currentIndex, geometry) / rowHeight),
   );
   const draggedPreset = move && presets[move.fromIndex];
+  const renderRow = useCallback<ListRenderItem<Preset>>(
+    ({ item, index }) => (
+      <PresetRow
+        preset={item}
+        rowHeight={rowHeight}
+        isDragged={index === move?.fromIndex}
+        rowShift={getRowShift(index, move)}
+        onMeasureCard={measureCard}
+        onOpenMenu={onOpenMenu}
+      />
+    ),
+    [rowHeight, move, onOpenMenu],
+  );
 
   return (
-    <View testID="preset-list" onLayout={handleLayout} style={styles.viewport}>
+    <>
       <Animated.FlatList
         ref={listRef}
         data={presets}
@@ -73,20 +94,12 @@ export function PresetList({ presets, onOpenMenu }: PresetListProps) {
         initialScrollIndex={initialIndex}
         onContentSizeChange={handleContentSizeChange}
         onScroll={handleScroll}
-        initialNumToRender={4}
+        // Rows are empty until their cards mount, so the first batch covers two viewports.
+        initialNumToRender={2 * Math.ceil(viewportHeight / rowHeight)}
         windowSize={3}
-        maxToRenderPerBatch={2}
-        updateCellsBatchingPeriod={16}
-        renderItem={({ item, index }) => (
-          <PresetRow
-            preset={item}
-            rowHeight={rowHeight}
-            isDragged={index === move?.fromIndex}
-            rowShift={getRowShift(index, move)}
-            onMeasureCard={measureCard}
-            onOpenMenu={onOpenMenu}
-          />
-        )}
+        // Memoises the cells, so that adding some does not render the others again.
+        strictMode
+        renderItem={renderRow}
       />
       <View style={styles.handleColumn}>
         <GestureDetector gesture={gesture}>
@@ -100,6 +113,21 @@ export function PresetList({ presets, onOpenMenu }: PresetListProps) {
           y={draggedCardY}
         />
       )}
+    </>
+  );
+}
+
+export function PresetList(props: PresetListProps) {
+  const windowSize = useWindowDimensions();
+  const [size, handleLayout] = useLayoutSize();
+  return (
+    <View testID="preset-list" onLayout={handleLayout} style={styles.viewport}>
+      <DeferredMount>
+        <ReorderableList
+          {...props}
+          viewportHeight={(size ?? windowSize).height}
+        />
+      </DeferredMount>
     </View>
   );
 }

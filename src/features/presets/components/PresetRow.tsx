@@ -6,6 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { loadPresetAtom } from "../../../atoms/currentPresetAtoms";
 import { deletePresetAtom } from "../../../atoms/presetDeletionAtoms";
 import type { Preset } from "../../../models/Preset";
+import { DeferredMount } from "../../../ui/DeferredMount";
 import { spacing } from "../../../ui/spacing";
 import { CARD_GAP } from "../listGeometry";
 import { PresetCard } from "./PresetCard";
@@ -47,19 +48,21 @@ export const PresetRow = memo(function PresetRow({
 
   return (
     <View testID="preset-card" style={[styles.row, layout]}>
-      <SwipeToDelete
-        isSwiping={isSwiping}
-        onSwipingChange={setIsSwiping}
-        onDelete={() => deletePreset(preset.id)}
-      >
-        <PresetCard
-          preset={preset}
-          minHeight={rowHeight - CARD_GAP}
-          onMeasure={onMeasureCard}
-          onLoad={isSwiping ? undefined : handleLoad}
-          onOpenMenu={isSwiping ? undefined : () => onOpenMenu(preset)}
-        />
-      </SwipeToDelete>
+      <DeferredMount size="small">
+        <SwipeToDelete
+          isSwiping={isSwiping}
+          onSwipingChange={setIsSwiping}
+          onDelete={() => deletePreset(preset.id)}
+        >
+          <PresetCard
+            preset={preset}
+            minHeight={rowHeight - CARD_GAP}
+            onMeasure={onMeasureCard}
+            onLoad={isSwiping ? undefined : handleLoad}
+            onOpenMenu={isSwiping ? undefined : () => onOpenMenu(preset)}
+          />
+        </SwipeToDelete>
+      </DeferredMount>
     </View>
   );
 });

@@ -1,5 +1,5 @@
 import { useAtomValue } from "jotai";
-import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { useEffect, useEffectEvent, useRef } from "react";
 
 import {
   currentPresetAtom,
@@ -18,10 +18,14 @@ export function useRevealCurrentPreset(
 ) {
   const index = useAtomValue(currentPresetIndexAtom);
   const id = useAtomValue(currentPresetAtom)?.id;
-  const [contentHeight, setContentHeight] = useState(0);
+  const hasContent = useRef(false);
   const previousLayout = useRef<ListGeometry & { id?: string }>(geometry);
 
-  const handleLayoutChange = useEffectEvent(() => {
+  function handleLayoutChange() {
+    // Android drops a scroll to content that has not been laid out yet.
+    if (!hasContent.current) {
+      return;
+    }
     const previous = previousLayout.current;
     previousLayout.current = { ...geometry, id };
     const previousTop = index * previous.rowHeight - getScrollOffset();
@@ -32,14 +36,13 @@ export function useRevealCurrentPreset(
     if (id !== undefined && (id !== previous.id || (wasInView && wasResized))) {
       scrollToOffset(getCenteredOffset(index, geometry));
     }
-  });
+  }
 
-  // Android drops a scroll to content that has not been laid out yet.
-  useEffect(() => {
-    if (contentHeight > 0) {
-      handleLayoutChange();
-    }
-  }, [contentHeight, geometry.viewportHeight]);
+  const handleViewportResize = useEffectEvent(handleLayoutChange);
+  useEffect(() => handleViewportResize(), [geometry.viewportHeight]);
 
-  return (_width: number, height: number) => setContentHeight(height);
+  return (_width: number, height: number) => {
+    hasContent.current = height > 0;
+    handleLayoutChange();
+  };
 }

@@ -1,5 +1,5 @@
 import { useAtomValue } from "jotai";
-import { useCallback, useState } from "react";
+import { useState } from "react";
 
 import { presetsAtom } from "../../../atoms/currentPresetAtoms";
 import { arePresetsLoadedAtom } from "../../../atoms/presetEditAtoms";
@@ -15,15 +15,13 @@ import { SavePresetForm } from "../components/SavePresetForm";
 export function PresetsScreen() {
   const presets = useAtomValue(presetsAtom);
   const isLoaded = useAtomValue(arePresetsLoadedAtom);
-  const [openSheet, setOpenSheet] = useState<"save" | "menu" | null>(null);
-  // Outlives `openSheet`, so that the menu keeps its content until its sheet has unmounted.
+  const [isSaving, setIsSaving] = useState(false);
   const [menuPreset, setMenuPreset] = useState<Preset | null>(null);
-  const closeSheet = () => setOpenSheet(null);
 
-  const openMenu = useCallback((preset: Preset) => {
-    setMenuPreset(preset);
-    setOpenSheet("menu");
-  }, []);
+  function closeSheet() {
+    setIsSaving(false);
+    setMenuPreset(null);
+  }
 
   return (
     <Screen
@@ -33,31 +31,25 @@ export function PresetsScreen() {
           label="Save current"
           icon="plus"
           disabled={!isLoaded}
-          onPress={() => setOpenSheet("save")}
+          onPress={() => setIsSaving(true)}
         />
       }
     >
       {presets.length === 0 ? (
         <EmptyPresets isLoaded={isLoaded} />
       ) : (
-        <PresetList presets={presets} onOpenMenu={openMenu} />
+        <PresetList presets={presets} onOpenMenu={setMenuPreset} />
       )}
-      <Sheet
-        title="Save preset"
-        isOpen={openSheet === "save"}
-        onClose={closeSheet}
-      >
+      <Sheet title="Save preset" isOpen={isSaving} onClose={closeSheet}>
         <SavePresetForm onDone={closeSheet} />
       </Sheet>
-      {menuPreset && (
-        <Sheet
-          title={menuPreset.name}
-          isOpen={openSheet === "menu"}
-          onClose={closeSheet}
-        >
-          <PresetMenu preset={menuPreset} onDone={closeSheet} />
-        </Sheet>
-      )}
+      <Sheet
+        title={menuPreset?.name ?? ""}
+        isOpen={menuPreset !== null}
+        onClose={closeSheet}
+      >
+        {menuPreset && <PresetMenu preset={menuPreset} onDone={closeSheet} />}
+      </Sheet>
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import { FlatList, StyleSheet, View } from "react-native";
 
+import { DeferredMount } from "../../../ui/DeferredMount";
 import { Screen } from "../../../ui/Screen";
 import { SectionHeader } from "../../../ui/SectionHeader";
 import { spacing } from "../../../ui/spacing";
@@ -16,26 +17,28 @@ const LICENSE_ROWS = licenses
 export function AboutScreen() {
   return (
     <Screen scrollable={false}>
-      <FlatList
-        data={LICENSE_ROWS}
-        keyExtractor={({ name }) => name}
-        renderItem={({ item }) => <LicenseRow {...item} />}
-        contentContainerStyle={styles.content}
-        ListHeaderComponent={
-          <View style={styles.header}>
-            <SectionHeader title="Version" />
-            <Text>{APP_NAME_AND_VERSION}</Text>
-            <SectionHeader title="Privacy" />
-            <Text>
-              Tactwell has no account, collects no data and sends nothing
-              anywhere. Your settings and presets stay on your phone, and leave
-              it only in your own backup or phone-to-phone transfer.
-            </Text>
-            <PrivacyPolicyLink url={PRIVACY_POLICY_URL} />
-            <SectionHeader title="Open-source licences" />
-          </View>
-        }
-      />
+      <DeferredMount>
+        <FlatList
+          data={LICENSE_ROWS}
+          keyExtractor={({ name }) => name}
+          renderItem={({ item }) => <LicenseRow {...item} />}
+          contentContainerStyle={styles.content}
+          ListHeaderComponent={
+            <View style={styles.header}>
+              <SectionHeader title="Version" />
+              <Text>{APP_NAME_AND_VERSION}</Text>
+              <SectionHeader title="Privacy" />
+              <Text>
+                Tactwell has no account, collects no data and sends nothing
+                anywhere. Your settings and presets stay on your phone, and
+                leave it only in your own backup or phone-to-phone transfer.
+              </Text>
+              <PrivacyPolicyLink url={PRIVACY_POLICY_URL} />
+              <SectionHeader title="Open-source licences" />
+            </View>
+          }
+        />
+      </DeferredMount>
     </Screen>
   );
 }

@@ -13,6 +13,7 @@ import {
 } from "../../../atoms/settingsAtoms";
 import { SWING_PERCENT_RANGE } from "../../../models/limits";
 import { THEMES } from "../../../models/Settings";
+import { DeferredMount } from "../../../ui/DeferredMount";
 import { Icon } from "../../../ui/Icon";
 import { ListButton } from "../../../ui/ListButton";
 import { ListRow } from "../../../ui/ListRow";
@@ -83,42 +84,44 @@ export function SettingsScreen() {
         onChange={setCountIn}
       />
 
-      <SectionHeader title="While playing" />
-      <SwitchRow
-        testID="setting-keep-awake"
-        icon="cellphone-check"
-        title="Keep screen awake"
-        caption="Only while the metronome plays"
-        value={keepAwake}
-        onChange={setKeepAwake}
-      />
-      <SwitchRow
-        testID="setting-mix"
-        icon="music-box-multiple-outline"
-        title="Play with other apps"
-        caption="Keep clicking when you start music"
-        value={mixWithOthers}
-        onChange={setMixWithOthers}
-      />
-      {hasHaptics && (
+      <DeferredMount>
+        <SectionHeader title="While playing" />
         <SwitchRow
-          testID="setting-haptics"
-          icon="vibrate"
-          title="Haptics"
-          caption="A pulse on every beat"
-          value={haptics}
-          onChange={setHaptics}
+          testID="setting-keep-awake"
+          icon="cellphone-check"
+          title="Keep screen awake"
+          caption="Only while the metronome plays"
+          value={keepAwake}
+          onChange={setKeepAwake}
         />
-      )}
+        <SwitchRow
+          testID="setting-mix"
+          icon="music-box-multiple-outline"
+          title="Play with other apps"
+          caption="Keep clicking when you start music"
+          value={mixWithOthers}
+          onChange={setMixWithOthers}
+        />
+        {hasHaptics && (
+          <SwitchRow
+            testID="setting-haptics"
+            icon="vibrate"
+            title="Haptics"
+            caption="A pulse on every beat"
+            value={haptics}
+            onChange={setHaptics}
+          />
+        )}
 
-      <SectionHeader title="About" />
-      <ListButton
-        icon="information-outline"
-        title={APP_NAME_AND_VERSION}
-        caption="Privacy and licences"
-        trailing={<Icon source="chevron-right" />}
-        onPress={openAbout}
-      />
+        <SectionHeader title="About" />
+        <ListButton
+          icon="information-outline"
+          title={APP_NAME_AND_VERSION}
+          caption="Privacy and licences"
+          trailing={<Icon source="chevron-right" />}
+          onPress={openAbout}
+        />
+      </DeferredMount>
     </Screen>
   );
 }
