@@ -1,7 +1,9 @@
 import type { FallbackProps } from "react-error-boundary";
+import { StyleSheet } from "react-native";
 
 import { Button } from "../ui/Button";
 import { MessageView } from "../ui/MessageView";
+import { spacing } from "../ui/spacing";
 
 export function ErrorScreen({ resetErrorBoundary }: FallbackProps) {
   return (
@@ -14,7 +16,12 @@ export function ErrorScreen({ resetErrorBoundary }: FallbackProps) {
         label="Try again"
         icon="refresh"
         onPress={() => resetErrorBoundary()}
+        style={styles.button}
       />
     </MessageView>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { marginTop: spacing.md, paddingHorizontal: spacing.xl },
+});
