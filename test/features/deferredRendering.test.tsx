@@ -11,6 +11,8 @@ import {
 /** From one beat's event, which is 15 ms early, to the next beat at 120 BPM. */
 const EVENT_TO_NEXT_BEAT_MS = 515;
 
+const ROW_HEIGHT = 88;
+
 const PRESETS = ["A", "B", "C", "D"].map((name) => ({ name }));
 
 const VIEWS = [
@@ -125,4 +127,23 @@ test("a screen that closes with cards still queued blocks no later sheet", async
   await goBack();
   await pressButton(/^Sound/);
   expect(screen.getByText("Done")).toBeOnTheScreen();
+});
+
+test("a card that scrolls into view mounts with its row", async () => {
+  await launchApp({
+    presets: Array.from({ length: 100 }, (_, index) => ({
+      name: `Song ${index}`,
+    })),
+  });
+  await pressButton("Presets");
+  const firstCard = screen.getByText("Song 0");
+  fireEvent(firstCard, "contentSizeChange", 390, 100 * ROW_HEIGHT);
+  fireEvent.scroll(firstCard, {
+    nativeEvent: {
+      contentOffset: { y: 60 * ROW_HEIGHT },
+      contentSize: { width: 390, height: 100 * ROW_HEIGHT },
+      layoutMeasurement: { width: 390, height: 8 * ROW_HEIGHT },
+    },
+  });
+  expect(screen.getByText("Song 67")).toBeOnTheScreen();
 });

@@ -66,19 +66,24 @@ function ReorderableList({
   const [initialIndex] = useState(() =>
     Math.floor(getCenteredOffset(currentIndex, geometry) / rowHeight),
   );
+  // The first two viewports mount in stages. Later cards cannot, or a fling would outrun them.
+  const [initialCount] = useState(2 * Math.ceil(viewportHeight / rowHeight));
   const draggedPreset = move && presets[move.fromIndex];
   const renderRow = useCallback<ListRenderItem<Preset>>(
     ({ item, index }) => (
       <PresetRow
         preset={item}
         rowHeight={rowHeight}
+        shouldDeferCard={
+          index >= initialIndex && index < initialIndex + initialCount
+        }
         isDragged={index === move?.fromIndex}
         rowShift={getRowShift(index, move)}
         onMeasureCard={measureCard}
         onOpenMenu={onOpenMenu}
       />
     ),
-    [rowHeight, move, onOpenMenu],
+    [rowHeight, initialIndex, initialCount, move, onOpenMenu],
   );
 
   return (
@@ -94,9 +99,10 @@ function ReorderableList({
         initialScrollIndex={initialIndex}
         onContentSizeChange={handleContentSizeChange}
         onScroll={handleScroll}
-        // Rows are empty until their cards mount, so the first batch covers two viewports.
-        initialNumToRender={2 * Math.ceil(viewportHeight / rowHeight)}
+        initialNumToRender={initialCount}
         windowSize={3}
+        maxToRenderPerBatch={2}
+        updateCellsBatchingPeriod={16}
         // Memoises the cells, so that adding some does not render the others again.
         strictMode
         renderItem={renderRow}

@@ -6,8 +6,8 @@ import { StyleSheet, View } from "react-native";
 import { loadPresetAtom } from "../../../atoms/currentPresetAtoms";
 import { deletePresetAtom } from "../../../atoms/presetDeletionAtoms";
 import type { Preset } from "../../../models/Preset";
-import { DeferredMount } from "../../../ui/DeferredMount";
 import { spacing } from "../../../ui/spacing";
+import { useDeferredMount } from "../../../ui/useDeferredMount";
 import { CARD_GAP } from "../listGeometry";
 import { PresetCard } from "./PresetCard";
 import { SwipeToDelete } from "./SwipeToDelete";
@@ -15,6 +15,8 @@ import { SwipeToDelete } from "./SwipeToDelete";
 interface PresetRowProps {
   preset: Preset;
   rowHeight: number;
+  /** Read only when the row mounts. */
+  shouldDeferCard: boolean;
   isDragged: boolean;
   /** How many rows it moves to open a gap for the dragged card. */
   rowShift: number;
@@ -25,6 +27,7 @@ interface PresetRowProps {
 export const PresetRow = memo(function PresetRow({
   preset,
   rowHeight,
+  shouldDeferCard,
   isDragged,
   rowShift,
   onMeasureCard,
@@ -33,6 +36,8 @@ export const PresetRow = memo(function PresetRow({
   const navigation = useNavigation();
   const loadPreset = useSetAtom(loadPresetAtom);
   const deletePreset = useSetAtom(deletePresetAtom);
+  const [isCardDeferred] = useState(shouldDeferCard);
+  const hasCard = useDeferredMount(isCardDeferred, "small") || !isCardDeferred;
   // The card moves with a swipe, so its release would otherwise count as a press.
   const [isSwiping, setIsSwiping] = useState(false);
   const layout = {
@@ -48,7 +53,7 @@ export const PresetRow = memo(function PresetRow({
 
   return (
     <View testID="preset-card" style={[styles.row, layout]}>
-      <DeferredMount size="small">
+      {hasCard && (
         <SwipeToDelete
           isSwiping={isSwiping}
           onSwipingChange={setIsSwiping}
@@ -62,7 +67,7 @@ export const PresetRow = memo(function PresetRow({
             onOpenMenu={isSwiping ? undefined : () => onOpenMenu(preset)}
           />
         </SwipeToDelete>
-      </DeferredMount>
+      )}
     </View>
   );
 });
