@@ -107,7 +107,6 @@ test("a quick tap elsewhere counts", async ({ page }) => {
   await openApp(page);
   const cellCenter = await getCenter(page.getByTestId("beat-cell-2"));
   await pressControls(page, [/^Sound/, "Done"]);
-  await page.waitForTimeout(150);
   await page.touchscreen.tap(cellCenter.x, cellCenter.y);
   await expect(getButton(page, "Beat 2, strong")).toBeVisible();
 });
