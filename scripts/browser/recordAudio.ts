@@ -8,6 +8,7 @@ declare global {
     /** Converts the recorded context's time to the `performance.now()` at which it is heard. */
     getHeardUptimeMs(contextMs: number): number;
     addRecordedBlock(block: RecordedBlock): void;
+    stopRecording(): void;
   }
 }
 
@@ -55,6 +56,7 @@ function installRecorder(source: string) {
       recorder.port.onmessage = ({ data }: MessageEvent<RecordedBlock>) =>
         window.addRecordedBlock(data);
       node.connect(recorder);
+      window.stopRecording = () => node.disconnect(recorder);
       window.recordedContext = node.context as AudioContext;
       return node;
     },
@@ -76,6 +78,7 @@ export async function recordAudio(page: Page) {
     clearRecording() {
       detector = undefined;
     },
+    stopRecording: () => page.evaluate(() => window.stopRecording()),
     getOnsetTimesMs: () => detector?.onsetTimesMs ?? [],
     getPeakAt: (timeMs: number) => detector?.getPeakAt(timeMs) ?? 0,
   };
