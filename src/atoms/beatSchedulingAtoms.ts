@@ -1,4 +1,4 @@
-import { atom } from "jotai";
+import { atom, type Getter } from "jotai";
 
 import { getUptimeMs } from "../core/getUptimeMs";
 import type { BeatEvent } from "../core/services/ClickEngine";
@@ -14,13 +14,12 @@ const HAPTICS_SAFETY_FACTOR = 2;
 export type RenderSize = keyof typeof RENDER_DURATIONS_MS;
 
 /** A state change that mounts or unmounts views. */
-interface RenderTask {
+export interface RenderTask {
   size: RenderSize;
   run: () => void;
 }
 
 const nextBeatUptimeAtom = atom(-Infinity);
-const renderQueueAtom = atom<readonly RenderTask[]>([]);
 
 export const predictNextBeatAtom = atom(
   null,
@@ -28,45 +27,26 @@ export const predictNextBeatAtom = atom(
     set(nextBeatUptimeAtom, getUptimeMs() - ageMs + MS_PER_MINUTE / bpm),
 );
 
+function getTimeToBeatMs(get: Getter): number {
+  return get(nextBeatUptimeAtom) - getUptimeMs();
+}
+
+export function wouldDelayBeat(get: Getter, size: RenderSize): boolean {
+  const durationMs =
+    RENDER_DURATIONS_MS[size] *
+    (get(hapticsEnabledAtom) ? HAPTICS_SAFETY_FACTOR : 1);
+  // Just after the beat's time, its event is still queued behind this call.
+  return Math.abs(getTimeToBeatMs(get)) < durationMs;
+}
+
 /** Runs the task at once, or after the next beat if it would delay its light and haptic pulse. */
 export const runBetweenBeatsAtom = atom(
   null,
   (get, _set, { size, run }: RenderTask) => {
-    const durationMs =
-      RENDER_DURATIONS_MS[size] *
-      (get(hapticsEnabledAtom) ? HAPTICS_SAFETY_FACTOR : 1);
-    const delayMs = get(nextBeatUptimeAtom) - getUptimeMs();
-    // With a small negative `delayMs`, the beat's event is queued behind this call.
-    if (Math.abs(delayMs) < durationMs) {
-      setTimeout(run, Math.max(0, delayMs));
+    if (wouldDelayBeat(get, size)) {
+      setTimeout(run, Math.max(0, getTimeToBeatMs(get)));
     } else {
       run();
     }
   },
 );
-
-const setRenderQueueAtom = atom(
-  null,
-  (get, set, queue: readonly RenderTask[]) => {
-    const [previousHead] = get(renderQueueAtom);
-    const [head] = queue;
-    set(renderQueueAtom, queue);
-    if (head && head !== previousHead) {
-      // A timer, so that the previous render's layout and any beat event go first.
-      setTimeout(() => set(runBetweenBeatsAtom, head), 0);
-    }
-  },
-);
-
-/**
- * Runs tasks one at a time, so that React cannot batch their renders. Returns the function
- * that dequeues `task`: call it once its render has committed or is no longer needed.
- */
-export const enqueueRenderAtom = atom(null, (get, set, task: RenderTask) => {
-  set(setRenderQueueAtom, [...get(renderQueueAtom), task]);
-  return () =>
-    set(
-      setRenderQueueAtom,
-      get(renderQueueAtom).filter((other) => other !== task),
-    );
-});

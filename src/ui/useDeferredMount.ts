@@ -1,12 +1,10 @@
 import { useSetAtom } from "jotai";
 import { useEffect, useState } from "react";
 
-import {
-  enqueueRenderAtom,
-  type RenderSize,
-} from "../atoms/beatSchedulingAtoms";
+import type { RenderSize } from "../atoms/beatSchedulingAtoms";
+import { enqueueRenderAtom } from "../atoms/renderQueueAtoms";
 
-/** Follows `shouldMount`: to false at once, and to true in a commit of its own between two beats. */
+/** Follows `shouldMount`: to false at once, and to true in a queued commit between two beats. */
 export function useDeferredMount(
   shouldMount: boolean,
   size: RenderSize,

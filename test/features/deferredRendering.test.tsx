@@ -11,6 +11,8 @@ import {
 /** From one beat's event, which is 15 ms early, to the next beat at 120 BPM. */
 const EVENT_TO_NEXT_BEAT_MS = 515;
 
+const FRAME_MS = 17;
+const SHEET_STAGE_COUNT = 3;
 const ROW_HEIGHT = 88;
 
 const PRESETS = ["A", "B", "C", "D"].map((name) => ({ name }));
@@ -36,11 +38,25 @@ async function startPlayback({ haptics = false } = {}) {
 }
 
 function runOneStage() {
-  act(() => jest.runOnlyPendingTimers());
+  act(() => jest.advanceTimersByTime(0));
 }
 
 function countCards() {
   return screen.queryAllByTestId("preset-card-name").length;
+}
+
+function measureCardBatchSizes() {
+  const cardCounts = Array.from({ length: 10 }, () => {
+    runOneStage();
+    return countCards();
+  });
+  return getDifferences([0, ...cardCounts]).filter(Boolean);
+}
+
+async function advanceFrames(frameCount: number) {
+  for (let index = 0; index < frameCount; index++) {
+    await advanceTimers(FRAME_MS);
+  }
 }
 
 describe.each(VIEWS)("$control", ({ control, content }) => {
@@ -62,14 +78,16 @@ describe.each(VIEWS)("$control", ({ control, content }) => {
 });
 
 test.each([
-  { haptics: false, isOpen: true },
-  { haptics: true, isOpen: false },
+  { remainingMs: 140, haptics: false, isOpen: true },
+  { remainingMs: 140, haptics: true, isOpen: false },
+  { remainingMs: 220, haptics: true, isOpen: true },
 ])(
-  "120 ms before a beat with haptics $haptics, a sheet opens at once: $isOpen",
-  async ({ haptics, isOpen }) => {
+  "$remainingMs ms before a beat with haptics $haptics, a sheet opens ahead of it: $isOpen",
+  async ({ remainingMs, haptics, isOpen }) => {
     const advanceToBeforeBeat = await startPlayback({ haptics });
-    await advanceToBeforeBeat(120);
+    await advanceToBeforeBeat(remainingMs);
     await pressButton(/^Sound/);
+    await advanceFrames(SHEET_STAGE_COUNT);
     expect(screen.queryByText("Done") !== null).toBe(isOpen);
   },
 );
@@ -108,16 +126,28 @@ test("of two presets pressed before the list closes, the second is loaded", asyn
   expect(screen.getByTestId("preset-name")).toHaveTextContent("B");
 });
 
-test("preset cards mount one at a time", async () => {
+test("preset cards mount two at a time", async () => {
   await launchApp({ presets: PRESETS });
   fireEvent.press(screen.getByTestId("open-presets"));
-  const cardCounts = Array.from({ length: 10 }, () => {
-    runOneStage();
-    return countCards();
-  });
-  expect(getDifferences([0, ...cardCounts]).filter(Boolean)).toEqual([
-    1, 1, 1, 1,
-  ]);
+  expect(measureCardBatchSizes()).toEqual([2, 2]);
+});
+
+test("50 ms before a beat, preset cards mount one at a time", async () => {
+  const advanceToBeforeBeat = await startPlayback();
+  await advanceToBeforeBeat(400);
+  fireEvent.press(screen.getByTestId("open-presets"));
+  // The list mounts at the end of this call, and then queues its cards.
+  act(() => jest.advanceTimersByTime(350));
+  expect(measureCardBatchSizes()).toEqual([1, 1, 1, 1]);
+});
+
+test("during playback with haptics, a screen's content waits for a frame", async () => {
+  const advanceToBeforeBeat = await startPlayback({ haptics: true });
+  await advanceToBeforeBeat(400);
+  await pressButton(/^Meter/);
+  expect(screen.queryByText("Beats per bar")).toBeNull();
+  await advanceFrames(1);
+  expect(screen.getByText("Beats per bar")).toBeOnTheScreen();
 });
 
 test("a screen that closes with cards still queued blocks no later sheet", async () => {
