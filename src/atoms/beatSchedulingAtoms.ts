@@ -3,12 +3,14 @@ import { atom, type Getter } from "jotai";
 import { getUptimeMs } from "../core/getUptimeMs";
 import type { BeatEvent } from "../core/services/ClickEngine";
 import { MS_PER_MINUTE } from "../core/tempo/bpm";
+import { isPlayingAtom } from "./playbackAtoms";
 import { hapticsEnabledAtom } from "./settingsAtoms";
 
 /** About how long a render blocks JavaScript on a mid-range phone. */
 const RENDER_DURATIONS_MS = { small: 30, large: 75 };
 /** A late haptic pulse is dropped, whereas a late light still shows. */
 const HAPTICS_SAFETY_FACTOR = 2;
+const EVENT_POLL_INTERVAL_MS = 4;
 
 /** "small" mounts a list row or closes a sheet, and "large" is any other stage of a screen or sheet. */
 export type RenderSize = keyof typeof RENDER_DURATIONS_MS;
@@ -35,18 +37,27 @@ export function wouldDelayBeat(get: Getter, size: RenderSize): boolean {
   const durationMs =
     RENDER_DURATIONS_MS[size] *
     (get(hapticsEnabledAtom) ? HAPTICS_SAFETY_FACTOR : 1);
-  // Just after the beat's time, its event is still queued behind this call.
-  return Math.abs(getTimeToBeatMs(get)) < durationMs;
+  // Just after the beat's time, its event may still be queued behind this call.
+  return get(isPlayingAtom) && Math.abs(getTimeToBeatMs(get)) < durationMs;
 }
 
-/** Runs the task at once, or after the next beat if it would delay its light and haptic pulse. */
+/** Runs the task at once, or after the next beat's event if it would delay that event. */
 export const runBetweenBeatsAtom = atom(
   null,
   (get, _set, { size, run }: RenderTask) => {
-    if (wouldDelayBeat(get, size)) {
-      setTimeout(run, Math.max(0, getTimeToBeatMs(get)));
-    } else {
-      run();
+    const beatUptimeMs = get(nextBeatUptimeAtom);
+    // On a busy thread, a timer can fire ahead of an event that was due before it.
+    function runOrWait() {
+      const hasEventArrived = get(nextBeatUptimeAtom) !== beatUptimeMs;
+      if (hasEventArrived || !wouldDelayBeat(get, size)) {
+        run();
+      } else {
+        setTimeout(
+          runOrWait,
+          Math.max(EVENT_POLL_INTERVAL_MS, getTimeToBeatMs(get)),
+        );
+      }
     }
+    runOrWait();
   },
 );

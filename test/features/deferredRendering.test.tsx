@@ -103,10 +103,34 @@ test.each([
     await advanceToBeforeBeat(20);
     await pressButton(closeControl);
     expect(screen.getByText(content)).toBeOnTheScreen();
-    await advanceTimers(20);
+    await advanceToBeforeBeat(480);
     expect(screen.queryByText(content)).toBeNull();
   },
 );
+
+test("a sheet keeps waiting for a beat's event that is 40 ms late", async () => {
+  const advanceToBeforeBeat = await startPlayback();
+  await advanceToBeforeBeat(20);
+  await pressButton(/^Sound/);
+  await advanceTimers(20 + 40);
+  expect(screen.queryByText("Done")).toBeNull();
+});
+
+test("a sheet stops waiting for a beat's event that is 80 ms late", async () => {
+  const advanceToBeforeBeat = await startPlayback();
+  await advanceToBeforeBeat(20);
+  await pressButton(/^Sound/);
+  await advanceTimers(20 + 80);
+  expect(screen.getByText("Done")).toBeOnTheScreen();
+});
+
+test("a sheet opens at once after Stop", async () => {
+  const advanceToBeforeBeat = await startPlayback();
+  await advanceToBeforeBeat(50);
+  await pressButton("Stop");
+  await pressButton(/^Sound/);
+  expect(screen.getByText("Done")).toBeOnTheScreen();
+});
 
 test("a screen that the platform has dismissed unmounts at once", async () => {
   const advanceToBeforeBeat = await startPlayback();
@@ -122,7 +146,7 @@ test("of two presets pressed before the list closes, the second is loaded", asyn
   await advanceToBeforeBeat(50);
   await pressButton(/^Load A/);
   await pressButton(/^Load B/);
-  await advanceTimers(50);
+  await advanceToBeforeBeat(400);
   expect(screen.getByTestId("preset-name")).toHaveTextContent("B");
 });
 
