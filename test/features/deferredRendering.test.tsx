@@ -77,14 +77,20 @@ describe.each(VIEWS)("$control", ({ control, content }) => {
   });
 });
 
+test("120 ms before a beat without haptics, a sheet opens at once", async () => {
+  const advanceToBeforeBeat = await startPlayback();
+  await advanceToBeforeBeat(120);
+  await pressButton(/^Sound/);
+  expect(screen.getByText("Done")).toBeOnTheScreen();
+});
+
 test.each([
-  { remainingMs: 140, haptics: false, isOpen: true },
-  { remainingMs: 140, haptics: true, isOpen: false },
-  { remainingMs: 220, haptics: true, isOpen: true },
+  { remainingMs: 140, isOpen: false },
+  { remainingMs: 220, isOpen: true },
 ])(
-  "$remainingMs ms before a beat with haptics $haptics, a sheet opens ahead of it: $isOpen",
-  async ({ remainingMs, haptics, isOpen }) => {
-    const advanceToBeforeBeat = await startPlayback({ haptics });
+  "$remainingMs ms before a beat with haptics, a sheet opens ahead of it: $isOpen",
+  async ({ remainingMs, isOpen }) => {
+    const advanceToBeforeBeat = await startPlayback({ haptics: true });
     await advanceToBeforeBeat(remainingMs);
     await pressButton(/^Sound/);
     await advanceFrames(SHEET_STAGE_COUNT);
@@ -103,26 +109,24 @@ test.each([
     await advanceToBeforeBeat(20);
     await pressButton(closeControl);
     expect(screen.getByText(content)).toBeOnTheScreen();
-    await advanceToBeforeBeat(480);
+    await advanceToBeforeBeat(EVENT_TO_NEXT_BEAT_MS - 20);
     expect(screen.queryByText(content)).toBeNull();
   },
 );
 
-test("a sheet keeps waiting for a beat's event that is 40 ms late", async () => {
-  const advanceToBeforeBeat = await startPlayback();
-  await advanceToBeforeBeat(20);
-  await pressButton(/^Sound/);
-  await advanceTimers(20 + 40);
-  expect(screen.queryByText("Done")).toBeNull();
-});
-
-test("a sheet stops waiting for a beat's event that is 80 ms late", async () => {
-  const advanceToBeforeBeat = await startPlayback();
-  await advanceToBeforeBeat(20);
-  await pressButton(/^Sound/);
-  await advanceTimers(20 + 80);
-  expect(screen.getByText("Done")).toBeOnTheScreen();
-});
+test.each([
+  { lateMs: 40, isOpen: false },
+  { lateMs: 80, isOpen: true },
+])(
+  "with a beat's event $lateMs ms late, a waiting sheet opens: $isOpen",
+  async ({ lateMs, isOpen }) => {
+    const advanceToBeforeBeat = await startPlayback();
+    await advanceToBeforeBeat(20);
+    await pressButton(/^Sound/);
+    await advanceTimers(20 + lateMs);
+    expect(screen.queryByText("Done") !== null).toBe(isOpen);
+  },
+);
 
 test("a sheet opens at once after Stop", async () => {
   const advanceToBeforeBeat = await startPlayback();
@@ -146,7 +150,7 @@ test("of two presets pressed before the list closes, the second is loaded", asyn
   await advanceToBeforeBeat(50);
   await pressButton(/^Load A/);
   await pressButton(/^Load B/);
-  await advanceToBeforeBeat(400);
+  await advanceToBeforeBeat(EVENT_TO_NEXT_BEAT_MS - 50);
   expect(screen.getByTestId("preset-name")).toHaveTextContent("B");
 });
 
